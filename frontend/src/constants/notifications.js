@@ -1,0 +1,1 @@
+export const SHIFT_NOTIFICATION_TEXT = 'On shift – location is being shared with dispatch';
