@@ -1,0 +1,16 @@
+/** Returns a set of listeners. `addListener` returns the function that removes the listener. */
+export function createListenerSet() {
+  const listeners = new Set();
+
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notifyListeners(value) {
+      [...listeners].forEach((listener) => listener(value));
+    },
+  };
+}
