@@ -1,0 +1,84 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+
+// Buttons sit in fixed footers, which must leave room for the content on a small phone.
+const MAX_LABEL_FONT_SCALE = 1.6;
+
+const VARIANTS = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  tonal: TONES.primary,
+  danger: TONES.error,
+  dangerFilled: { foreground: 'onError', background: 'error' },
+  text: { foreground: 'primary' },
+  dangerText: { foreground: 'error' },
+};
+
+const BUTTON_SIZES = {
+  small: { minHeight: SIZES.touchTarget, textVariant: 'bodyStrong', iconSize: 20 },
+  medium: { minHeight: SIZES.button, textVariant: 'button', iconSize: 22 },
+  large: { minHeight: SIZES.largeButton, textVariant: 'status', iconSize: 24 },
+};
+
+function getColorNames(variant, isDisabled) {
+  if (!isDisabled) {
+    return VARIANTS[variant];
+  }
+  return VARIANTS[variant].background ? TONES.neutral : { foreground: TONES.neutral.foreground };
+}
+
+/** A button whose label wraps. Paper's Button truncates its label to one line at large font scales. */
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  size = 'medium',
+  isDisabled = false,
+  isLoading = false,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useAppTheme();
+  const { foreground, background } = getColorNames(variant, isDisabled);
+  const { minHeight, textVariant, iconSize } = BUTTON_SIZES[size];
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      accessibilityLabel={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      style={[styles.button, { minHeight, backgroundColor: colors[background] }, style]}
+      {...touchableProps}
+    >
+      <View style={styles.content}>
+        {isLoading && <ActivityIndicator color={colors[foreground]} />}
+        {icon && !isLoading && <Icon name={icon} size={iconSize} color={foreground} />}
+        <AppText
+          variant={textVariant}
+          color={foreground}
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    borderRadius: RADIUS.button,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.sm,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,16 @@
+export { default as AppText } from './AppText.js';
+export { default as Badge } from './Badge.js';
+export { default as Banner } from './Banner.js';
+export { default as Button } from './Button.js';
+export { default as Card } from './Card.js';
+export { default as EmptyState } from './EmptyState.js';
+export { default as Icon } from './Icon.js';
+export { default as IconButton } from './IconButton.js';
+export { default as IconTile } from './IconTile.js';
+export { default as ListRow } from './ListRow.js';
+export { default as LoadingState } from './LoadingState.js';
+export { default as SectionLabel } from './SectionLabel.js';
+export { default as SegmentedTabs } from './SegmentedTabs.js';
+export { default as Sheet } from './Sheet.js';
+export { default as StatTile } from './StatTile.js';
+export { default as TextField } from './TextField.js';
