@@ -1,0 +1,1 @@
+export { openSettings, openURL as openUrl } from 'expo-linking';
