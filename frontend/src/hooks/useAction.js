@@ -1,32 +1,36 @@
 import { useRef, useState } from 'react';
 
+const IDLE_STATE = { isPending: false, isSuccess: false, errorCode: null };
+
 /**
  * Tracks an async `action` for a control. `runAction` never rejects: it resolves to true on success, and to false
  * on failure or while an earlier call is still running, so a double tap runs `action` once.
  */
 export function useAction(action) {
   const isRunningRef = useRef(false);
-  const [isPending, setIsPending] = useState(false);
-  const [errorCode, setErrorCode] = useState(null);
+  const [state, setState] = useState(IDLE_STATE);
 
   async function runAction(...actionArguments) {
     if (isRunningRef.current) {
       return false;
     }
     isRunningRef.current = true;
-    setIsPending(true);
-    setErrorCode(null);
+    setState({ ...IDLE_STATE, isPending: true });
     try {
       await action(...actionArguments);
+      setState({ ...IDLE_STATE, isSuccess: true });
       return true;
     } catch (error) {
-      setErrorCode(error.code ?? 'unexpected-error');
+      setState({ ...IDLE_STATE, errorCode: error.code ?? 'unexpected-error' });
       return false;
     } finally {
       isRunningRef.current = false;
-      setIsPending(false);
     }
   }
 
-  return { runAction, isPending, errorCode, clearError: () => setErrorCode(null) };
+  function clearError() {
+    setState((currentState) => ({ ...currentState, errorCode: null }));
+  }
+
+  return { ...state, runAction, clearError };
 }

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, TouchableRipple } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -31,9 +31,7 @@ export default function Banner({
   const { foreground, background } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   const content = (
     <>

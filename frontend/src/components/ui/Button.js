@@ -33,6 +33,7 @@ function getColorNames(variant, isDisabled) {
 /** A button whose label wraps. Paper's Button truncates its label to one line at large font scales. */
 export default function Button({
   label,
+  caption,
   icon,
   variant = 'primary',
   size = 'medium',
@@ -44,30 +45,32 @@ export default function Button({
   const { colors } = useAppTheme();
   const { foreground, background } = getColorNames(variant, isDisabled);
   const { minHeight, textVariant, iconSize } = BUTTON_SIZES[size];
+  const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
 
   return (
     <TouchableRipple
       borderless
       role="button"
-      accessibilityLabel={label}
+      accessibilityLabel={caption ? `${label}, ${caption}` : label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       style={[styles.button, { minHeight, backgroundColor: colors[background] }, style]}
       {...touchableProps}
     >
-      <View style={styles.content}>
-        {isLoading && <ActivityIndicator color={colors[foreground]} />}
-        {icon && !isLoading && <Icon name={icon} size={iconSize} color={foreground} />}
-        <AppText
-          variant={textVariant}
-          color={foreground}
-          align="center"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </View>
+      <>
+        <View style={styles.content}>
+          {isLoading && <ActivityIndicator color={colors[foreground]} />}
+          {icon && !isLoading && <Icon name={icon} size={iconSize} color={foreground} />}
+          <AppText variant={textVariant} style={styles.label} {...textProps}>
+            {label}
+          </AppText>
+        </View>
+        {caption ? (
+          <AppText variant="label" {...textProps}>
+            {caption}
+          </AppText>
+        ) : null}
+      </>
     </TouchableRipple>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.js';
 
-/** A caption above a large value. Tiles share a row equally, and wrap if the row has `flexWrap`. */
+/** A caption above a large value. */
 export default function StatTile({ label, value, valueVariant = 'timer', valueColor, style }) {
   return (
     <View accessible style={[styles.tile, style]}>

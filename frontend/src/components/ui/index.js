@@ -12,5 +12,6 @@ export { default as LoadingState } from './LoadingState.js';
 export { default as SectionLabel } from './SectionLabel.js';
 export { default as SegmentedTabs } from './SegmentedTabs.js';
 export { default as Sheet } from './Sheet.js';
+export { default as StatRow } from './StatRow.js';
 export { default as StatTile } from './StatTile.js';
 export { default as TextField } from './TextField.js';

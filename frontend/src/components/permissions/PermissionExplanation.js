@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { RADIUS, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import { AppText, Icon } from '../ui/index.js';
+
+/** An illustration that takes the free height, above a heading and its explanation. */
+export default function PermissionExplanation({ icon, tone, title, message }) {
+  const { colors } = useAppTheme();
+  const { foreground, background } = TONES[tone];
+
+  useAnnouncement(title);
+
+  return (
+    <>
+      <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={64} color={foreground} />
+      </View>
+      <AppText role="heading" variant="headline">
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: {
+    flexGrow: 1,
+    maxHeight: 160,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+});

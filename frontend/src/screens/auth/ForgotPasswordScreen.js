@@ -1,0 +1,53 @@
+import { useForm } from 'react-hook-form';
+
+import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
+import UsernameField from '../../components/auth/UsernameField.js';
+import Screen from '../../components/Screen.js';
+import { AppText, Button } from '../../components/ui/index.js';
+import { ROUTES } from '../../constants/routes.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useConnectivity } from '../../hooks/useConnectivity.js';
+import { useServices } from '../../hooks/useServices.js';
+
+export default function ForgotPasswordScreen({ navigation, route }) {
+  const { auth } = useServices();
+  const { isOffline } = useConnectivity();
+  const { control, handleSubmit } = useForm({ defaultValues: { username: route.params.username } });
+
+  function openCodeStep({ username }) {
+    navigation.navigate(ROUTES.RESET_PASSWORD, { username: username.trim() });
+  }
+
+  const codeRequest = useAction(async (values) => {
+    await auth.requestPasswordReset(values);
+    openCodeStep(values);
+  });
+  const submitForm = handleSubmit(codeRequest.runAction);
+
+  return (
+    <Screen
+      title="Forgot password"
+      footer={
+        <Button
+          label="Send code"
+          isDisabled={isOffline}
+          isLoading={codeRequest.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText variant="bodyLarge" color="onSurfaceVariant">
+        We will e-mail you a code for setting a new password. If your account has no e-mail address, ask
+        dispatch for a new password.
+      </AppText>
+      <UsernameField control={control} returnKeyType="send" onSubmitEditing={submitForm} />
+      <AuthErrorBanner errorCode={codeRequest.errorCode} />
+      <Button
+        variant="text"
+        size="small"
+        label="I already have a code"
+        onPress={handleSubmit(openCodeStep)}
+      />
+    </Screen>
+  );
+}

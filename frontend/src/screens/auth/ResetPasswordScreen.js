@@ -1,0 +1,98 @@
+import { useForm } from 'react-hook-form';
+
+import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
+import NewPasswordField from '../../components/auth/NewPasswordField.js';
+import DiscardGuard from '../../components/DiscardGuard.js';
+import Screen from '../../components/Screen.js';
+import { AppText, Banner, Button, EmptyState, TextField } from '../../components/ui/index.js';
+import { ROUTES } from '../../constants/routes.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useConnectivity } from '../../hooks/useConnectivity.js';
+import { useServices } from '../../hooks/useServices.js';
+
+function removeSpaces(text) {
+  return text.replace(/\s/g, '');
+}
+
+const CODE_RULES = {
+  validate: (code) => /^\d{6}$/.test(removeSpaces(code)) || 'Enter the 6 digits from the e-mail.',
+};
+
+export default function ResetPasswordScreen({ navigation, route }) {
+  const { username } = route.params;
+  const { auth } = useServices();
+  const { isOffline } = useConnectivity();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: { code: '', newPassword: '' },
+  });
+  const codeRequest = useAction(auth.requestPasswordReset);
+  const passwordReset = useAction(auth.confirmPasswordReset);
+
+  const submitForm = handleSubmit(({ code, newPassword }) =>
+    passwordReset.runAction({ username, code: removeSpaces(code), newPassword }),
+  );
+
+  function resendCode() {
+    passwordReset.clearError();
+    codeRequest.runAction({ username });
+  }
+
+  if (passwordReset.isSuccess) {
+    return (
+      <Screen
+        footer={
+          <Button label="Back to sign-in" onPress={() => navigation.popTo(ROUTES.SIGN_IN, { username })} />
+        }
+      >
+        <EmptyState
+          icon="check"
+          tone="success"
+          title="Password set"
+          message="Sign in with your new password."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Set a password"
+      footer={
+        <Button
+          label="Set password"
+          isDisabled={isOffline}
+          isLoading={passwordReset.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <AppText variant="bodyLarge" color="onSurfaceVariant">
+        Enter the code that we e-mailed for <AppText variant="row">{username}</AppText>. It works for 15
+        minutes.
+      </AppText>
+      <TextField
+        control={control}
+        name="code"
+        label="6-digit code"
+        rules={CODE_RULES}
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <NewPasswordField control={control} onSubmitEditing={submitForm} />
+      <AuthErrorBanner errorCode={passwordReset.errorCode ?? codeRequest.errorCode} />
+      {codeRequest.isSuccess && <Banner tone="success" title="New code requested. Check your e-mail." />}
+      <Button
+        variant="text"
+        size="small"
+        label="Send a new code"
+        isDisabled={isOffline}
+        isLoading={codeRequest.isPending}
+        onPress={resendCode}
+      />
+      <DiscardGuard hasUnsavedInput={formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import ShiftCard from '../../components/home/ShiftCard.js';
+import TabScreen from '../../components/TabScreen.js';
+import ActiveTripCard from '../../components/trips/ActiveTripCard.js';
+import EndedTripCard from '../../components/trips/EndedTripCard.js';
+import NextTripCard from '../../components/trips/NextTripCard.js';
+import { Banner, Card, EmptyState } from '../../components/ui/index.js';
+import VehicleCard from '../../components/VehicleCard.js';
+import { useDriver } from '../../hooks/useDriver.js';
+import { useDriverState } from '../../hooks/useDriverState.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useTracking } from '../../hooks/useTracking.js';
+
+export default function HomeScreen() {
+  const { sync, tracking } = useServices();
+  const { data: driver } = useDriver();
+  const { shift, activeTrip, lastEndedTrip, scheduledTrips } = useDriverState();
+  const { wasResumed, isLocationOff } = useTracking();
+  const hasScheduledTrips = scheduledTrips.length > 0;
+  const hasEndedTripInShift = Boolean(shift) && lastEndedTrip?.shiftId === shift.id;
+
+  return (
+    <TabScreen onRefresh={sync.refresh}>
+      {wasResumed && !isLocationOff && (
+        <Banner
+          tone="primary"
+          title="You are still on shift"
+          message="Location sharing has resumed."
+          onDismiss={() => tracking.dismissResumeNotice()}
+        />
+      )}
+      <ShiftCard />
+      {activeTrip && <ActiveTripCard trip={activeTrip} />}
+      {!activeTrip && hasEndedTripInShift && <EndedTripCard trip={lastEndedTrip} />}
+      {hasScheduledTrips && <NextTripCard scheduledTrips={scheduledTrips} />}
+      {!activeTrip && !hasScheduledTrips && (
+        <Card>
+          <EmptyState icon="sign-direction" title="No trips assigned. Stay online to receive trips." />
+        </Card>
+      )}
+      {!shift && <VehicleCard vehicle={driver.vehicle} />}
+    </TabScreen>
+  );
+}
