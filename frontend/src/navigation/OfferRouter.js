@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { ROUTES } from '../constants/routes.js';
 import { useDriverState } from '../hooks/useDriverState.js';
@@ -23,10 +23,10 @@ export default function OfferRouter({ navigation, topRouteName }) {
   }, [navigation, openOfferId, topRouteName]);
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => topRouteName === ROUTES.TRIP_OFFER,
-    );
+    if (Platform.OS !== 'android' || topRouteName !== ROUTES.TRIP_OFFER) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => subscription.remove();
   }, [topRouteName]);
 

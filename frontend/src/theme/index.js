@@ -1,4 +1,7 @@
-export { useTheme as useAppTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
+
+// A re-export would bypass Paper's Babel plugin and put the whole library in the bundle.
+export const useAppTheme = useTheme;
 
 export {
   FONT_FAMILIES,

@@ -3,7 +3,8 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZES, SPACING, useAppTheme } from '../../theme/index.js';
-import { AppText, Icon } from '../ui/index.js';
+import BrandMark from '../BrandMark.js';
+import { AppText } from '../ui/index.js';
 
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 
@@ -32,7 +33,7 @@ export default function SignInHeader() {
   return (
     <View style={[styles.header, isCompact ? styles.compact : styles.full, { marginTop: insets.top }]}>
       <View style={[styles.logo, { backgroundColor: colors.onBrand }]}>
-        <Icon name="van-passenger" size={34} color="brand" />
+        <BrandMark size={40} color="brand" />
       </View>
       <AppText role="heading" variant="headline" color="onBrand">
         Curbline

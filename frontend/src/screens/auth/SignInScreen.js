@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
 import SignInHeader from '../../components/auth/SignInHeader.js';
 import UsernameField from '../../components/auth/UsernameField.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
 import ScreenBody from '../../components/ScreenBody.js';
 import { AppText, Button, TextField } from '../../components/ui/index.js';
 import { ROUTES } from '../../constants/routes.js';
