@@ -11,14 +11,19 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@shopify/flash-list',
 ];
 
-/** Returns a Jest project that runs `testMatch` under the jest-expo preset of `platform`. */
+/**
+ * Returns a Jest project that runs `testMatch` under the jest-expo preset of `platform`.
+ * A file named `*.android.test.js` or `*.ios.test.js` runs under that preset only.
+ */
 export function createPlatformProject(platform, testMatch) {
+  const otherPlatform = platform === 'android' ? 'ios' : 'android';
+
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: `${import.meta.dirname}/..`,
     roots: ['<rootDir>/frontend', '<rootDir>/dev', '<rootDir>/tests'],
-    testMatch,
+    testMatch: [...testMatch, `!**/*.${otherPlatform}.test.js`],
     setupFilesAfterEnv: ['<rootDir>/frontend/jest.setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   };

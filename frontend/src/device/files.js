@@ -14,12 +14,11 @@ export async function hasFile(fileName) {
 }
 
 /**
- * Returns the value for `FormData.append`. axios uploads through React Native's XMLHttpRequest, which
+ * Returns a saved PNG as a `FormData` value. axios uploads through React Native's XMLHttpRequest, which
  * reads only a part's own properties. Those of a `File` are inherited, so it would be sent without content.
  */
 export async function getFormDataPart(fileName) {
-  const { uri, type } = getDocumentFile(fileName);
-  return { uri, type, name: fileName };
+  return { uri: getDocumentFile(fileName).uri, name: fileName, type: 'image/png' };
 }
 
 export async function deleteFile(fileName) {

@@ -1,0 +1,36 @@
+import * as Location from 'expo-location';
+import { AppState } from 'react-native';
+
+import { startUpdates } from '../location.js';
+
+jest.mock('expo-location', () => jest.requireActual('./expoMocks.js').createLocationMock());
+
+const getStartOptions = () => Location.startLocationUpdatesAsync.mock.lastCall[1];
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
+
+test('requests samples by time alone, so that a parked vehicle reports', async () => {
+  await startUpdates();
+
+  expect(getStartOptions()).toMatchObject({ timeInterval: 2000, distanceInterval: 0 });
+});
+
+test('runs a foreground service whose notification outlives the screen', async () => {
+  await startUpdates();
+
+  expect(getStartOptions().foregroundService).toMatchObject({
+    notificationBody: 'On shift – location is being shared with dispatch',
+    killServiceOnDestroy: false,
+  });
+});
+
+test('skips the native start in the background, where it would throw', async () => {
+  AppState.currentState = 'background';
+
+  await startUpdates();
+
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
