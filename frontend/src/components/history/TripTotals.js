@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { useRegion } from '../../hooks/useRegion.js';
+import { formatDistance } from '../../utils/formatDistance.js';
+import SplitRow from '../trips/SplitRow.js';
+import { Card, StatTile } from '../ui/index.js';
+
+/** The wait minutes of `trip` and, once the server has measured it, the distance with the passenger. */
+export default function TripTotals({ trip }) {
+  const { distanceUnit } = useRegion();
+
+  return (
+    <SplitRow>
+      <Card style={styles.total}>
+        <StatTile label="Wait time" value={`${trip.waitMinutes} min`} />
+      </Card>
+      {trip.distanceM !== null && (
+        <Card style={styles.total}>
+          <StatTile label="Distance" value={formatDistance(trip.distanceM, distanceUnit)} />
+        </Card>
+      )}
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: '48%' },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ROUTES } from '../../constants/routes.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useNavigationApp } from '../../hooks/useNavigationApp.js';
+import { useRegion } from '../../hooks/useRegion.js';
+import { useServices } from '../../hooks/useServices.js';
+import { formatTime } from '../../utils/formatDate.js';
+import { getTripTarget } from '../../utils/tripRules.js';
+import { formatAppointment, joinDetails } from '../../utils/tripText.js';
+import ErrorBanner from '../ErrorBanner.js';
+import { AppText, Button, Card } from '../ui/index.js';
+import SplitRow from './SplitRow.js';
+import TripBadges from './TripBadges.js';
+import TripNotes from './TripNotes.js';
+
+const MIN_ADDRESS_WIDTH = 190;
+
+function formatCaption(trip, timeZone) {
+  return getTripTarget(trip) === 'pickup'
+    ? joinDetails('Pickup', formatTime(trip.scheduledPickupAt, timeZone), trip.passengerFirstName)
+    : joinDetails('Drop-off', trip.passengerFirstName, formatAppointment(trip, timeZone));
+}
+
+/** Where to drive now, with Navigate. It is compact at the pickup, where the wait controls need the room. */
+export default function TargetCard({ trip }) {
+  const navigation = useNavigation();
+  const { links } = useServices();
+  const { timeZone } = useRegion();
+  const { fontScale } = useWindowDimensions();
+  const navigationApp = useNavigationApp();
+  const { address, lat, lng } = trip[getTripTarget(trip)];
+  const isCompact = trip.status === 'arrived';
+
+  const directions = useAction(() =>
+    navigationApp
+      ? links.openNavigation({ lat, lng })
+      : navigation.navigate(ROUTES.NAVIGATION_APP, { destination: { lat, lng } }),
+  );
+
+  return (
+    <Card>
+      <SplitRow>
+        <View style={[styles.flexible, { flexBasis: isCompact ? MIN_ADDRESS_WIDTH * fontScale : '100%' }]}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {formatCaption(trip, timeZone)}
+          </AppText>
+          <AppText variant={isCompact ? 'button' : 'title'}>{address}</AppText>
+        </View>
+        <Button
+          variant="tonal"
+          size={isCompact ? 'small' : 'medium'}
+          icon="navigation-variant"
+          label="Navigate"
+          onPress={directions.runAction}
+          style={styles.flexible}
+        />
+      </SplitRow>
+      <ErrorBanner errorCode={directions.errorCode} />
+      <TripBadges trip={trip} kinds={['mobility', 'passengers']} />
+      <TripNotes notes={trip.notes} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flexGrow: 1, flexShrink: 1 },
+});
