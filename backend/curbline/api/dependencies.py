@@ -1,0 +1,62 @@
+"""Dependencies are coroutines because FastAPI runs a plain function in a thread, which is slower."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Query, Request
+from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curbline.auth.api_keys import authenticate_api_key
+from curbline.auth.service import authenticate_token
+from curbline.core.context import AppContext
+from curbline.core.database import open_transaction
+from curbline.core.errors import UnauthorizedError
+from curbline.core.pagination import PageQuery
+
+bearer_scheme = HTTPBearer(auto_error=False, scheme_name="DriverToken")
+api_key_scheme = APIKeyHeader(name="X-API-Key", auto_error=False, scheme_name="DispatchKey")
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_now(context: Context) -> datetime:
+    return context.clock()
+
+
+async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(context.session_factory) as session:
+        yield session
+
+
+Now = Annotated[datetime, Depends(get_now)]
+# With the default scope the commit would follow the response, and a failed commit would answer 200.
+Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
+Pagination = Annotated[PageQuery, Query()]
+
+
+async def authenticate_driver(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    session: Session,
+    context: Context,
+) -> str:
+    if credentials is None:
+        raise UnauthorizedError("invalid-token", "The Authorization header has no bearer token")
+    claims = await authenticate_token(session, credentials.credentials, "access", context.settings.jwt_secret)
+    return claims.driver_id
+
+
+async def authenticate_dispatch(
+    api_key: Annotated[str | None, Depends(api_key_scheme)], session: Session
+) -> None:
+    await authenticate_api_key(session, api_key or "")
+
+
+DriverId = Annotated[str, Depends(authenticate_driver)]

@@ -1,0 +1,51 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from curbline.api.dependencies import Now, Session
+from curbline.api.errors import describe_errors
+from curbline.core.pagination import Page
+from curbline.core.schemas import Identifier
+from curbline.drivers.schemas import DriverCreate, DriverUpdate
+from curbline.workflows import accounts, fleet
+from curbline.workflows.schemas import DispatchDriverResponse, DriverQuery
+
+router = APIRouter(prefix="/drivers")
+
+
+@router.post("", responses=describe_errors({409: "id-conflict, login-in-use"}))
+async def create_driver(body: DriverCreate, session: Session, now: Now) -> DispatchDriverResponse:
+    await accounts.create_driver(session, body)
+    return await fleet.load_dispatch_driver(session, body.id, now)
+
+
+@router.get("")
+async def list_drivers(
+    query: Annotated[DriverQuery, Query()], session: Session, now: Now
+) -> Page[DispatchDriverResponse]:
+    return await fleet.list_drivers(session, query, now)
+
+
+@router.get("/{driver_id}")
+async def get_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
+    return await fleet.load_dispatch_driver(session, driver_id, now)
+
+
+@router.patch("/{driver_id}", responses=describe_errors({409: "login-in-use, driver-erased"}))
+async def update_driver(
+    driver_id: Identifier, body: DriverUpdate, session: Session, now: Now
+) -> DispatchDriverResponse:
+    await accounts.update_driver(session, driver_id, body)
+    return await fleet.load_dispatch_driver(session, driver_id, now)
+
+
+@router.post("/{driver_id}/deactivate")
+async def deactivate_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
+    await accounts.deactivate_driver(session, driver_id, now)
+    return await fleet.load_dispatch_driver(session, driver_id, now)
+
+
+@router.post("/{driver_id}/reactivate", responses=describe_errors({409: "driver-erased"}))
+async def reactivate_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
+    await accounts.reactivate_driver(session, driver_id)
+    return await fleet.load_dispatch_driver(session, driver_id, now)

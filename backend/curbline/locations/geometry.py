@@ -1,0 +1,19 @@
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func, type_coerce
+
+EARTH_RADIUS_M = 6_371_008.8
+
+Degrees = SQLColumnExpression[float | None] | float
+
+
+def build_distance_m_expression(
+    from_lat: Degrees, from_lng: Degrees, to_lat: Degrees, to_lng: Degrees
+) -> ColumnElement[float]:
+    """Return the haversine formula as SQL."""
+    from_phi, from_lambda, to_phi, to_lambda = (
+        func.radians(degrees, type_=Double) for degrees in (from_lat, from_lng, to_lat, to_lng)
+    )
+    latitude_term = func.power(func.sin((to_phi - from_phi) * 0.5), 2)
+    longitude_term = func.power(func.sin((to_lambda - from_lambda) * 0.5), 2)
+    haversine = latitude_term + func.cos(from_phi) * func.cos(to_phi) * longitude_term
+    # Rounding can take the haversine of antipodal points above 1, where asin raises.
+    return type_coerce(2 * EARTH_RADIUS_M * func.asin(func.sqrt(func.least(haversine, 1.0))), Double[float]())

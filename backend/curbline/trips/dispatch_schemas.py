@@ -1,0 +1,120 @@
+"""A trip as dispatch sees and changes it."""
+
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import MISSING, Field, StringConstraints
+
+from curbline.core.pagination import PageQuery
+from curbline.core.schemas import ApiModel, Description, DispatchRequest, Identifier, Label, Text, Timestamp
+from curbline.drivers.models import RegionCode
+from curbline.drivers.schemas import SeatCount
+from curbline.trips.models import Actor, MobilityType, ServiceType, SignatureStatus
+from curbline.trips.rules import TripStatus
+from curbline.trips.schemas import Place, TripDetails, TripEventResponse
+
+DEFAULT_NO_SHOW_WAIT_MINUTES = 10
+DEFAULT_OFFER_TIMEOUT_SECONDS = 60
+
+Notes = Annotated[Text, StringConstraints(max_length=2000)]
+NoShowWaitMinutes = Annotated[int, Field(ge=0, le=240)]
+
+
+class TripCreate(DispatchRequest):
+    id: Identifier
+    region_code: RegionCode
+    service_type: ServiceType
+    pickup: Place
+    dropoff: Place
+    scheduled_pickup_at: Timestamp
+    passenger_first_name: Label
+    external_reference: Label | None = None
+    appointment_at: Timestamp | None = None
+    passenger_count: SeatCount = 1
+    mobility_type: MobilityType = "ambulatory"
+    notes: Notes = ""
+    requires_wait: bool = False
+    requires_signature: bool = False
+    no_show_wait_minutes: NoShowWaitMinutes = DEFAULT_NO_SHOW_WAIT_MINUTES
+    scheduled_driver_id: Identifier | None = None
+
+
+class TripUpdate(DispatchRequest):
+    service_type: ServiceType | MISSING = MISSING
+    pickup: Place | MISSING = MISSING
+    dropoff: Place | MISSING = MISSING
+    scheduled_pickup_at: Timestamp | MISSING = MISSING
+    passenger_first_name: Label | MISSING = MISSING
+    external_reference: Label | MISSING | None = MISSING
+    appointment_at: Timestamp | MISSING | None = MISSING
+    passenger_count: SeatCount | MISSING = MISSING
+    mobility_type: MobilityType | MISSING = MISSING
+    notes: Notes | MISSING = MISSING
+    requires_wait: bool | MISSING = MISSING
+    requires_signature: bool | MISSING = MISSING
+    no_show_wait_minutes: NoShowWaitMinutes | MISSING = MISSING
+    scheduled_driver_id: Identifier | MISSING | None = MISSING
+
+
+class TripQuery(PageQuery):
+    region_code: RegionCode | None = None
+    status: (
+        Literal[
+            "unassigned",
+            "offered",
+            "en_route_pickup",
+            "arrived",
+            "on_board",
+            "completed",
+            "cancelled",
+            "no_show",
+        ]
+        | None
+    ) = None
+    needs_review: bool | None = None
+    pickup_from: Timestamp | None = None
+    pickup_before: Timestamp | None = None
+
+
+class OfferCreate(DispatchRequest):
+    id: Identifier
+    driver_id: Identifier | None = None
+    timeout_seconds: int = Field(default=DEFAULT_OFFER_TIMEOUT_SECONDS, ge=10, le=600)
+
+
+class ReasonRequest(DispatchRequest):
+    reason: Description
+
+
+class OfferResponse(ApiModel):
+    id: str
+    trip_id: str
+    driver_id: str
+    shift_id: UUID
+    vehicle_id: str | None
+    status: TripStatus
+    offered_at: datetime
+    expires_at: datetime
+    accepted_at: datetime | None
+    ended_at: datetime | None
+    ended_by: Actor | None
+    end_reason: str | None
+
+
+class DispatchTripResponse(TripDetails):
+    region_code: RegionCode
+    status: TripStatus
+    scheduled_driver_id: str | None
+    cancel_reason: str | None
+    offers: list[OfferResponse]
+    events: list[TripEventResponse]
+    wait_minutes: int
+    needs_review: bool
+    pickup_eta_at: datetime | None = Field(
+        description="A straight-line estimate. Null unless the driver is on the way with a recent position."
+    )
+    driver_id: str | None
+    vehicle_id: str | None
+    distance_m: int | None
+    signature_status: SignatureStatus | None

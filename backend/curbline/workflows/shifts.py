@@ -1,0 +1,55 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curbline.core.database import get_row, lock_row
+from curbline.core.errors import ConflictError, IdConflictError
+from curbline.drivers.models import Driver
+from curbline.drivers.service import lock_active_driver
+from curbline.locations.tracking import create_tracking_state, delete_tracking_state
+from curbline.shifts.models import Shift
+from curbline.shifts.schemas import ShiftStartRequest
+from curbline.shifts.service import close_shift, get_driver_shift, open_shift
+from curbline.trips.offers import end_offer, expire_if_overdue, find_open_offer
+from curbline.trips.rules import ACTIVE_STATUSES
+
+
+async def start_shift(
+    session: AsyncSession, driver_id: str, request: ShiftStartRequest, now: datetime
+) -> None:
+    await lock_active_driver(session, driver_id)
+    if stored_shift := await session.get(Shift, request.id):
+        if stored_shift.driver_id != driver_id:
+            raise IdConflictError("Shift", request.id)
+        return
+    shift = await open_shift(session, driver_id, request, now)
+    create_tracking_state(session, driver_id, shift.id, now)
+
+
+async def end_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime) -> None:
+    """Decline an open offer and close `shift`, unless it has ended. Requires the driver's row lock."""
+    if shift.ended_at is not None:
+        return
+    offer = await expire_if_overdue(session, await find_open_offer(session, shift.driver_id), now)
+    if offer is not None:
+        if offer.status in ACTIVE_STATUSES:
+            raise ConflictError("trip-in-progress", f"Trip '{offer.trip_id}' has status '{offer.status}'")
+        await end_offer(session, offer, "declined", now, ended_by="driver", reason="shift_ending")
+    await close_shift(session, shift, ended_at, now)
+    await delete_tracking_state(session, shift.driver_id)
+
+
+async def end_shift_as_driver(
+    session: AsyncSession, driver_id: str, shift_id: UUID, ended_at: datetime, now: datetime
+) -> None:
+    await lock_active_driver(session, driver_id)
+    await end_shift(session, await get_driver_shift(session, driver_id, shift_id), ended_at, now)
+
+
+async def end_shift_as_dispatch(session: AsyncSession, shift_id: UUID, now: datetime) -> Shift:
+    shift = await get_row(session, Shift, shift_id)
+    await lock_row(session, Driver, shift.driver_id)
+    await session.refresh(shift)
+    await end_shift(session, shift, now, now)
+    return shift
