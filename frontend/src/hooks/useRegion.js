@@ -1,0 +1,5 @@
+import { useDriver } from './useDriver.js';
+
+export function useRegion() {
+  return useDriver().data?.region;
+}

@@ -1,0 +1,3 @@
+export function fetchHealth(client) {
+  return client.sendRequest({ method: 'GET', url: '/health' });
+}

@@ -1,0 +1,51 @@
+import { fetchAllPages } from './pagination.js';
+
+/** @typedef {import('./schema.d.ts').components['schemas']} Schemas */
+
+// Dispatch chooses trip ids, so they can hold any character.
+const getTripUrl = (tripId) => `/trips/${encodeURIComponent(tripId)}`;
+
+/** @returns {Promise<Schemas['Trip']>} */
+export function fetchTrip(client, { tripId, offerId }) {
+  return client.sendRequest({ method: 'GET', url: getTripUrl(tripId), params: { offerId } });
+}
+
+/** @returns {Promise<Schemas['Message'][]>} */
+export function fetchTripMessages(client, { tripId, offerId }) {
+  return fetchAllPages(client, `${getTripUrl(tripId)}/messages`, { offerId });
+}
+
+/**
+ * @param {Schemas['OfferAcceptance'] & { tripId: string }} acceptance
+ * @returns {Promise<Schemas['DriverState']>}
+ */
+export function postAcceptance(client, { tripId, ...data }) {
+  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/accept`, data });
+}
+
+/**
+ * @param {Schemas['OfferDecline'] & { tripId: string }} decline
+ * @returns {Promise<Schemas['DriverState']>}
+ */
+export function postDecline(client, { tripId, ...data }) {
+  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/decline`, data });
+}
+
+/**
+ * @param {Schemas['TripEventCreate'] & { tripId: string }} event
+ * @returns {Promise<Schemas['DriverState']>}
+ */
+export function postTripEvent(client, { tripId, ...data }) {
+  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/events`, data });
+}
+
+/** @returns {Promise<void>} */
+export function postSignature(client, { id, tripId, offerId, file }) {
+  const data = new FormData();
+  data.append('id', id);
+  data.append('offerId', offerId);
+  data.append('file', file);
+  // Outside a browser axios labels a POST body as URL-encoded unless the type is given.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/signature`, data, headers });
+}

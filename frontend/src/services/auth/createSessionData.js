@@ -1,0 +1,51 @@
+import { logUnexpectedError } from '../core/errors.js';
+import { SESSION_KEY_PREFIX } from '../storage/storageKeys.js';
+
+/** Loads and clears everything on the phone that belongs to the signed-in driver. */
+export function createSessionData({
+  storage,
+  queryStorage,
+  queues,
+  serverState,
+  offerExpiry,
+  account,
+  messages,
+  fixRecorder,
+  tracking,
+}) {
+  async function load(driverId) {
+    await Promise.all(queues.map((queue) => queue.open(driverId)));
+    await Promise.all([
+      serverState.load(),
+      queryStorage.load(),
+      messages.readMessageIds.load(),
+      fixRecorder.load(),
+    ]);
+    offerExpiry.dismissOverdueOffer();
+    // Last, because the stored shift id starts tracking as soon as it matches the open shift.
+    await tracking.load();
+  }
+
+  async function initialize(driver, driverState) {
+    // An interrupted sign-out can leave the previous driver's keys.
+    await storage.removeByPrefix(SESSION_KEY_PREFIX);
+    await load(driver.id);
+    await account.saveDriver(driver);
+    await serverState.saveDocument(driverState);
+  }
+
+  /** Unsent queue items stay in storage for the driver's next sign-in. Never rejects. */
+  async function clear() {
+    const steps = [
+      ...queues.map((queue) => queue.close()),
+      serverState.clear(),
+      messages.readMessageIds.clearValue(),
+      fixRecorder.clear(),
+    ];
+    await Promise.all(steps.map((step) => step.catch(logUnexpectedError)));
+    queryStorage.queryClient.clear();
+    await storage.removeByPrefix(SESSION_KEY_PREFIX).catch(logUnexpectedError);
+  }
+
+  return { load, initialize, clear };
+}

@@ -1,0 +1,124 @@
+import { shareConcurrentCalls } from './core/concurrency.js';
+import { logUnexpectedError } from './core/errors.js';
+
+const SYNC_INTERVAL_MS = 1_000;
+
+/** Loads the stored state and routes device and socket events to the services. */
+export function createLifecycle({
+  device,
+  clock,
+  connectivity,
+  sessionClient,
+  auth,
+  queueRetention,
+  permissions,
+  tracking,
+  serverState,
+  realtime,
+  messages,
+  links,
+  notifier,
+  notificationTaps,
+  syncCycle,
+}) {
+  let isLoaded = false;
+  let cleanupFunctions = null;
+
+  /** Waits for no request. After a storage read error, the next call starts over. */
+  const loadOnce = shareConcurrentCalls(async () => {
+    if (isLoaded) return;
+    await Promise.all([
+      clock.load(),
+      links.navigationApp.load(),
+      queueRetention.load(),
+      permissions.refreshPermissions(),
+    ]);
+    await queueRetention.deleteExpiredQueues().catch(logUnexpectedError);
+    await auth.restoreSession();
+    isLoaded = true;
+    notifier.watchState();
+    await tracking.resumeTracking();
+  });
+
+  /** Returns an event handler that runs after the stored state is loaded, and never rejects. */
+  function createHandler(handleEvent) {
+    return (event) =>
+      loadOnce()
+        .then(() => handleEvent(event))
+        .catch(logUnexpectedError);
+  }
+
+  const sendPresence = () => realtime.emitIfConnected('presence', { appState: device.appState.getState() });
+
+  async function handleAppStateChange(appState) {
+    sendPresence();
+    if (appState !== 'active') return;
+    await permissions.refreshPermissions();
+    await tracking.resumeTracking();
+    await syncCycle.syncNow();
+  }
+
+  function handleNetworkChange(isConnected) {
+    const { isOffline: wasOffline } = connectivity.store.getSnapshot();
+    connectivity.setNetworkConnected(isConnected);
+    if (isConnected && wasOffline) syncCycle.syncNow();
+  }
+
+  function handleAuthChange() {
+    if (auth.isSignedIn()) syncCycle.syncNow();
+    else realtime.disconnect();
+  }
+
+  /** Events emitted while no socket was connected are lost, so each connection refetches. */
+  function handleSocketConnect() {
+    sendPresence();
+    messages.requestRefresh();
+    syncCycle.syncNow();
+  }
+
+  /** The upload is awaited because Android destroys a runtime without a screen soon after this returns. */
+  async function handleLocationSamples(samples) {
+    await tracking.recordSamples(samples);
+    await syncCycle.runSyncCycle();
+  }
+
+  function addListeners() {
+    const intervalId = setInterval(createHandler(syncCycle.runSyncCycle), SYNC_INTERVAL_MS);
+    return [
+      () => clearInterval(intervalId),
+      auth.store.subscribe(handleAuthChange),
+      device.appState.addListener(createHandler(handleAppStateChange)),
+      device.network.addListener(handleNetworkChange),
+      device.notifications.addOpenListener(notificationTaps.handleTap),
+      device.pushChannel.onOffer(createHandler(syncCycle.syncNow)),
+    ];
+  }
+
+  async function start() {
+    if (cleanupFunctions === null) {
+      cleanupFunctions = addListeners();
+      device.pushChannel.register().catch(logUnexpectedError);
+    }
+    await loadOnce().catch(logUnexpectedError);
+  }
+
+  /** Ends this instance's timers, listeners, requests and socket. Storage and the native task are untouched. */
+  function stop() {
+    cleanupFunctions?.forEach((cleanUp) => cleanUp());
+    sessionClient.closeSession();
+    realtime.disconnect();
+  }
+
+  realtime.setListener('connect', handleSocketConnect);
+  realtime.setListener('trip:offer', serverState.requestRefresh);
+  realtime.setListener('trip:update', serverState.requestRefresh);
+  realtime.setListener('message:new', messages.receiveMessage);
+  realtime.setListener('account:inactive', () => auth.endSession('inactive'));
+
+  return {
+    start,
+    stop,
+    handleLocationSamples: createHandler(handleLocationSamples),
+    runSyncCycle: createHandler(syncCycle.runSyncCycle),
+  };
+}

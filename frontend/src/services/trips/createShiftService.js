@@ -1,0 +1,49 @@
+import { createSerialExecutor } from '../core/concurrency.js';
+import { ServiceError } from '../core/errors.js';
+
+/** GO ONLINE and GO OFFLINE. Both work without a network, and a repeated call changes nothing. */
+export function createShiftService({
+  clock,
+  writeQueue,
+  driverState,
+  permissions,
+  tracking,
+  trips,
+  createUuid,
+}) {
+  const runSerially = createSerialExecutor();
+
+  async function goOnline() {
+    const { blocker } = await permissions.refreshPermissions();
+    if (blocker !== null) {
+      throw new ServiceError('permission-required', `Cannot start a shift while blocker is '${blocker}'`);
+    }
+    const { shift } = driverState.getSnapshot();
+    const shiftId = shift?.id ?? createUuid();
+    // The id has no effect until its shift is stored, so a failure between the two writes tracks nothing.
+    await tracking.setTrackingShiftId(shiftId);
+    if (!shift) await writeQueue.enqueue('shift_start', { id: shiftId, startedAt: clock.getTimestamp() });
+    await tracking.reconcileTracking();
+  }
+
+  async function goOffline() {
+    const { shift, offer, activeTrip } = driverState.getSnapshot();
+    if (!shift) return;
+    if (activeTrip) {
+      throw new ServiceError(
+        'trip-in-progress',
+        `Cannot end a shift while trip status is '${activeTrip.status}'`,
+      );
+    }
+    await tracking.stopTrackingBefore(async () => {
+      if (offer) await trips.declineOffer(offer, 'shift_ending');
+      await writeQueue.enqueue('shift_end', {
+        id: createUuid(),
+        shiftId: shift.id,
+        endedAt: clock.getTimestamp(),
+      });
+    });
+  }
+
+  return { goOnline: () => runSerially(goOnline), goOffline: () => runSerially(goOffline) };
+}

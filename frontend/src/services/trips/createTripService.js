@@ -1,0 +1,108 @@
+import { getEventErrorCode } from '../../utils/tripRules.js';
+import { postAcceptance } from '../api/tripsApi.js';
+import { createSerialExecutor } from '../core/concurrency.js';
+import { ServiceError } from '../core/errors.js';
+import { isWaiting } from '../queue/queueItems.js';
+import { getRecentTrips } from '../state/createDriverState.js';
+
+const MAX_POSITION_AGE_MS = 2 * 60_000;
+const SHIFT_WRITE_TYPES = ['shift_start', 'shift_end'];
+
+/** The driver's answers to offers, and the milestones of the active trip. */
+export function createTripService({
+  device,
+  clock,
+  sessionClient,
+  writeQueue,
+  uploadQueue,
+  serverState,
+  driverState,
+  offerExpiry,
+  tracking,
+}) {
+  const { createUuid, files } = device;
+  // Each action validates against the state that the previous one stored.
+  const runSerially = createSerialExecutor();
+  let lastAcceptance = null;
+
+  function buildTripWrite(trip) {
+    return { id: createUuid(), tripId: trip.id, offerId: trip.offerId, at: clock.getTimestamp() };
+  }
+
+  function getRecentCoordinates() {
+    const position = tracking.lastPosition.getSnapshot();
+    const isRecent = position !== null && clock.getNowMs() - position.atMs <= MAX_POSITION_AGE_MS;
+    return isRecent ? { lat: position.lat, lng: position.lng } : { lat: null, lng: null };
+  }
+
+  function hasWaitingShiftWrite() {
+    return writeQueue.items
+      .getSnapshot()
+      .some((item) => SHIFT_WRITE_TYPES.includes(item.type) && isWaiting(item));
+  }
+
+  /** Never queued: without the server's answer, two drivers could drive to one passenger. */
+  async function acceptOffer(offer) {
+    if (hasWaitingShiftWrite()) await writeQueue.flushNow();
+    if (hasWaitingShiftWrite()) {
+      throw new ServiceError(
+        'network-unavailable',
+        `A shift write must be sent before offerId '${offer.offerId}'`,
+      );
+    }
+    if (lastAcceptance?.offerId !== offer.offerId) {
+      lastAcceptance = { ...buildTripWrite(offer), ...getRecentCoordinates() };
+    }
+    try {
+      await serverState.saveDocument(await postAcceptance(sessionClient, lastAcceptance));
+    } catch (error) {
+      // The offer may be gone, or accepted with only the response lost.
+      serverState.requestRefresh();
+      throw error;
+    }
+  }
+
+  async function declineOffer({ offerId }, reason) {
+    const { offer } = driverState.getSnapshot();
+    if (offer?.offerId !== offerId) return;
+    if (offer.status === 'expired') offerExpiry.dismissOffer(offer);
+    else await writeQueue.enqueue('decline', { ...buildTripWrite(offer), reason });
+  }
+
+  async function enqueueSignature(trip, signatureUri) {
+    const id = createUuid();
+    const fileName = `signature-${id}.png`;
+    await files.saveFile(signatureUri, fileName).catch((cause) => {
+      throw new ServiceError('storage-failed', `Saving file '${fileName}' failed`, { cause });
+    });
+    await uploadQueue.enqueue('signature', { id, tripId: trip.id, offerId: trip.offerId, fileName });
+  }
+
+  async function recordEvent({ offerId }, type, { reason, signatureStatus, signatureUri } = {}) {
+    const trip = getRecentTrips(driverState.getSnapshot()).find(
+      (recentTrip) => recentTrip.offerId === offerId,
+    );
+    const isRepeatedTap = trip?.events.at(-1).type === type;
+    if (isRepeatedTap) return;
+    const errorCode = trip ? getEventErrorCode(trip, type, clock.getNowMs()) : 'invalid-transition';
+    if (errorCode !== null) {
+      throw new ServiceError(
+        errorCode,
+        `Event type '${type}' is not allowed while trip status is '${trip?.status}'`,
+      );
+    }
+    const event = { ...buildTripWrite(trip), ...getRecentCoordinates(), type, reason, signatureStatus };
+    // The image is stored first, so that a restart cannot leave a signed trip without one.
+    if (signatureUri) await enqueueSignature(trip, signatureUri);
+    await writeQueue.enqueue('trip_event', event);
+  }
+
+  return {
+    alerts: serverState.alerts,
+    acceptOffer,
+    declineOffer: (offer, reason) => runSerially(() => declineOffer(offer, reason)),
+    dismissOffer: offerExpiry.dismissOffer,
+    recordEvent: (trip, type, details) => runSerially(() => recordEvent(trip, type, details)),
+    dismissAlert: serverState.dismissAlert,
+  };
+}
