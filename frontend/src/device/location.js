@@ -55,13 +55,19 @@ export async function requestBackgroundPermission() {
   await Location.requestBackgroundPermissionsAsync();
 }
 
-/** Does nothing on Android in the background, where a foreground service cannot be started or restarted. */
+/**
+ * Android cannot start or restart a foreground service in the background. There a running task is left
+ * alone, and a stopped one starts without the service, so call this again once the app is in front.
+ */
 export async function startUpdates() {
-  if (Platform.OS === 'android' && getAppState() === 'background') {
-    return;
+  const { foregroundService, ...optionsWithoutService } = UPDATE_OPTIONS;
+
+  if (!foregroundService || getAppState() === 'active') {
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, UPDATE_OPTIONS);
+    lastStartAtMs = Date.now();
+  } else if (!(await hasStartedUpdates())) {
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, optionsWithoutService);
   }
-  await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, UPDATE_OPTIONS);
-  lastStartAtMs = Date.now();
 }
 
 export async function stopUpdates() {

@@ -27,10 +27,20 @@ test('runs a foreground service whose notification outlives the screen', async (
   });
 });
 
-test('skips the native start in the background, where it would throw', async () => {
+test('leaves a running task alone in the background, where a restart would throw', async () => {
   AppState.currentState = 'background';
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
 
   await startUpdates();
 
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('starts a stopped task without the service in the background', async () => {
+  AppState.currentState = 'background';
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
+
+  await startUpdates();
+
+  expect(getStartOptions()).not.toHaveProperty('foregroundService');
 });
