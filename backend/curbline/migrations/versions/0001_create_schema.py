@@ -220,6 +220,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_location_fixes")),
         sa.UniqueConstraint("shift_id", "at", name=op.f("uq_location_fixes_shift_id_at")),
     )
+    op.create_index(
+        "ix_location_fixes_outside_trips",
+        "location_fixes",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("trip_id IS NULL"),
+    )
     op.create_table(
         "offers",
         sa.Column("id", sa.Text(), nullable=False),
