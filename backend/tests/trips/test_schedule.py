@@ -1,0 +1,86 @@
+import pytest
+
+from tests.support.actions import (
+    cancel_trip,
+    create_trip,
+    get_dispatch_trip,
+    get_json,
+    get_state,
+    offer_trip,
+    parse_error,
+    patch_json,
+)
+from tests.support.builders import (
+    build_trip,
+    format_time,
+)
+
+
+@pytest.fixture
+async def scheduled_trip(dispatch_client, driver, shift):
+    return await create_trip(dispatch_client, scheduledDriverId=driver.id)
+
+
+async def list_scheduled_ids(driver):
+    return [trip["id"] for trip in (await get_state(driver))["scheduledTrips"]]
+
+
+async def test_schedule_lists_earliest_pickup_first(dispatch_client, driver, scheduled_trip):
+    earlier_trip = await create_trip(
+        dispatch_client, scheduledDriverId=driver.id, scheduledPickupAt=format_time(minutes=5)
+    )
+
+    assert await list_scheduled_ids(driver) == [earlier_trip["id"], scheduled_trip["id"]]
+
+
+async def test_trip_leaves_schedule_two_hours_after_pickup_time(driver, scheduled_trip, clock):
+    clock.advance_time(hours=2, minutes=30)
+
+    assert await list_scheduled_ids(driver) == []
+
+
+async def test_cancelled_trip_leaves_schedule(dispatch_client, driver, scheduled_trip):
+    await cancel_trip(dispatch_client, scheduled_trip)
+
+    assert await list_scheduled_ids(driver) == []
+
+
+async def test_rescheduling_increments_previous_drivers_state_version(
+    dispatch_client, driver, other_driver, scheduled_trip
+):
+    previous_state = await get_state(driver)
+
+    await patch_json(
+        dispatch_client, f"/dispatch/trips/{scheduled_trip['id']}", {"scheduledDriverId": other_driver.id}
+    )
+
+    assert (await get_state(driver))["stateVersion"] > previous_state["stateVersion"]
+
+
+async def test_offer_to_scheduled_driver_keeps_scheduled_driver_id(dispatch_client, driver, scheduled_trip):
+    await offer_trip(dispatch_client, driver, scheduled_trip)
+
+    assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] == driver.id
+
+
+async def test_expiry_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip, clock):
+    await offer_trip(dispatch_client, driver, scheduled_trip)
+
+    clock.advance_time(seconds=60)
+
+    assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None
+
+
+async def test_offer_to_other_driver_clears_schedule(dispatch_client, driver, other_driver, scheduled_trip):
+    await offer_trip(dispatch_client, other_driver, scheduled_trip)
+
+    assert await list_scheduled_ids(driver) == []
+
+
+async def test_scheduling_for_unsuitable_vehicle_stores_nothing(dispatch_client, driver):
+    response = await dispatch_client.post(
+        "/dispatch/trips", json=build_trip(scheduledDriverId=driver.id, passengerCount=5)
+    )
+
+    assert parse_error(response) == (409, "vehicle-unsuitable")
+    assert (await get_json(dispatch_client, "/dispatch/trips"))["items"] == []
