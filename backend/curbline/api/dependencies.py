@@ -9,7 +9,7 @@ from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBea
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.api_keys import authenticate_api_key
-from curbline.auth.service import authenticate_token
+from curbline.auth.service import Account, authenticate_token, lock_authenticated_account
 from curbline.core.context import AppContext
 from curbline.core.database import open_transaction
 from curbline.core.errors import UnauthorizedError
@@ -40,17 +40,24 @@ Now = Annotated[datetime, Depends(get_now)]
 # With the default scope the commit would follow the response, and a failed commit would answer 200.
 Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
 Pagination = Annotated[PageQuery, Query()]
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def authenticate_driver(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    session: Session,
-    context: Context,
-) -> str:
+def get_bearer_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise UnauthorizedError("invalid-token", "The Authorization header has no bearer token")
-    claims = await authenticate_token(session, credentials.credentials, "access", context.settings.jwt_secret)
+    return credentials.credentials
+
+
+async def authenticate_driver(credentials: BearerCredentials, session: Session, context: Context) -> str:
+    token = get_bearer_token(credentials)
+    claims = await authenticate_token(session, token, "access", context.settings.jwt_secret)
     return claims.driver_id
+
+
+async def lock_account(credentials: BearerCredentials, session: Session, context: Context) -> Account:
+    token = get_bearer_token(credentials)
+    return await lock_authenticated_account(session, token, context.settings.jwt_secret)
 
 
 async def authenticate_dispatch(
@@ -60,3 +67,4 @@ async def authenticate_dispatch(
 
 
 DriverId = Annotated[str, Depends(authenticate_driver)]
+LockedAccount = Annotated[Account, Depends(lock_account)]

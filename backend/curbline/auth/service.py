@@ -1,36 +1,63 @@
 from datetime import datetime, timedelta
-from uuid import uuid4
+from typing import NamedTuple
+from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Executable, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.models import AuthSession
 from curbline.auth.tokens import TokenAudience, TokenClaims, decode_token, validate_claims
 from curbline.core.errors import AccountInactiveError, UnauthorizedError
-from curbline.drivers.models import Driver
+from curbline.drivers.models import Driver, DriverStatus
 from curbline.outbox.notifications import notify_driver
 
 AUTH_SESSION_LIFETIME = timedelta(days=90)
 
 SELECT_ACCOUNT = (
-    select(Driver.status, AuthSession.id.label("auth_session_id"))
+    select(Driver.id, Driver.status, Driver.state_version, AuthSession.id)
     .outerjoin(AuthSession)
     .where(Driver.id == bindparam("driver_id"))
 )
+LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update(of=Driver, key_share=True)
+
+
+class Account(NamedTuple):
+    driver_id: str
+    status: DriverStatus
+    state_version: int
+    auth_session_id: UUID | None
+
+
+async def load_authenticated_account(
+    session: AsyncSession, statement: Executable, claims: TokenClaims, audience: TokenAudience
+) -> Account:
+    # Every driver request runs this query, so it skips the ORM's result processing.
+    connection = await session.connection()
+    row = (await connection.execute(statement, {"driver_id": claims.driver_id})).one_or_none()
+    account = Account(*row) if row else None
+    if account is not None and account.status != "active":
+        raise AccountInactiveError
+    validate_claims(claims, audience)
+    if account is None or account.auth_session_id != claims.auth_session_id:
+        raise UnauthorizedError("invalid-token", "The token's auth session is revoked")
+    return account
 
 
 async def authenticate_token(
     session: AsyncSession, token: str, audience: TokenAudience, jwt_secret: SecretStr
 ) -> TokenClaims:
     claims = decode_token(token, jwt_secret)
-    account = (await session.execute(SELECT_ACCOUNT, {"driver_id": claims.driver_id})).one_or_none()
-    if account is not None and account.status != "active":
-        raise AccountInactiveError
-    validate_claims(claims, audience)
-    if account is None or account.auth_session_id != claims.auth_session_id:
-        raise UnauthorizedError("invalid-token", "The token's auth session is revoked")
+    await load_authenticated_account(session, SELECT_ACCOUNT, claims, audience)
     return claims
+
+
+async def lock_authenticated_account(
+    session: AsyncSession, access_token: str, jwt_secret: SecretStr
+) -> Account:
+    """Authenticate `access_token` and take its driver's row lock in one round trip."""
+    claims = decode_token(access_token, jwt_secret)
+    return await load_authenticated_account(session, LOCK_ACCOUNT, claims, "access")
 
 
 async def revoke_auth_session(session: AsyncSession, driver_id: str) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from curbline.core.database import Base
@@ -14,7 +14,12 @@ AppState = Literal["active", "background"]
 
 class LocationFix(Base):
     __tablename__ = "location_fixes"
-    __table_args__ = (UniqueConstraint("shift_id", "at"),)
+    __table_args__ = (
+        # Also serves every read: a trip's fixes and a driver's fixes are found through their shifts.
+        UniqueConstraint("shift_id", "at"),
+        # For retention, which never deletes a trip's fixes.
+        Index("ix_location_fixes_outside_trips", "at", postgresql_where=text("trip_id IS NULL")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))

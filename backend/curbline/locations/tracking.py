@@ -1,12 +1,18 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, func
+from sqlalchemy import ColumnElement, bindparam, case, delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.locations.models import TrackingState, TrackingStatus
+from curbline.locations.models import HeartbeatStatus, TrackingState, TrackingStatus
 
 TRACKING_TIMEOUT = timedelta(minutes=3)
+
+RECORD_HEARTBEAT = (
+    update(TrackingState)
+    .where(TrackingState.driver_id == bindparam("sender_id"))
+    .values(reported_status=bindparam("status"), last_contact_at=bindparam("now"))
+)
 
 
 def create_tracking_state(session: AsyncSession, driver_id: str, shift_id: UUID, now: datetime) -> None:
@@ -15,6 +21,14 @@ def create_tracking_state(session: AsyncSession, driver_id: str, shift_id: UUID,
 
 async def delete_tracking_state(session: AsyncSession, driver_id: str) -> None:
     await session.execute(delete(TrackingState).where(TrackingState.driver_id == driver_id))
+
+
+async def record_heartbeat(
+    session: AsyncSession, driver_id: str, status: HeartbeatStatus, now: datetime
+) -> None:
+    """Records nothing off shift, when the driver has no tracking state."""
+    connection = await session.connection()
+    await connection.execute(RECORD_HEARTBEAT, {"sender_id": driver_id, "status": status, "now": now})
 
 
 def build_tracking_status_expression(now: datetime) -> ColumnElement[TrackingStatus]:

@@ -7,6 +7,7 @@ from curbline.core.database import get_row, lock_row
 from curbline.core.errors import ConflictError, IdConflictError
 from curbline.drivers.models import Driver
 from curbline.drivers.service import lock_active_driver
+from curbline.locations.service import delete_fixes_after_shift
 from curbline.locations.tracking import create_tracking_state, delete_tracking_state
 from curbline.shifts.models import Shift
 from curbline.shifts.schemas import ShiftStartRequest
@@ -38,6 +39,7 @@ async def end_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now
         await end_offer(session, offer, "declined", now, ended_by="driver", reason="shift_ending")
     await close_shift(session, shift, ended_at, now)
     await delete_tracking_state(session, shift.driver_id)
+    await delete_fixes_after_shift(session, shift)
 
 
 async def end_shift_as_driver(
