@@ -62,6 +62,8 @@ export function createLifecycle({
     const { isOffline: wasOffline } = connectivity.store.getSnapshot();
     connectivity.setNetworkConnected(isConnected);
     if (isConnected && wasOffline) syncCycle.syncNow();
+    // The socket notices a lost network only at its next ping, and a message sent until then would fail.
+    if (!isConnected) realtime.disconnect();
   }
 
   function handleAuthChange() {
@@ -78,6 +80,8 @@ export function createLifecycle({
 
   /** The upload is awaited because Android destroys a runtime without a screen soon after this returns. */
   async function handleLocationSamples(samples) {
+    // The task reports an error, such as a revoked permission, as a delivery without samples.
+    if (samples.length === 0) await permissions.refreshPermissions();
     await tracking.recordSamples(samples);
     await syncCycle.runSyncCycle();
   }

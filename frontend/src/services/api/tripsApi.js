@@ -45,7 +45,5 @@ export function postSignature(client, { id, tripId, offerId, file }) {
   data.append('id', id);
   data.append('offerId', offerId);
   data.append('file', file);
-  // Outside a browser axios labels a POST body as URL-encoded unless the type is given.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/signature`, data, headers });
+  return client.sendRequest({ method: 'POST', url: `${getTripUrl(tripId)}/signature`, data });
 }

@@ -20,31 +20,31 @@ export function createHeartbeat({
   const regularDeadline = createDeadline(clock);
   const fallbackDeadline = createDeadline(clock);
   let lastStatus = null;
+  let wasLastDelivered = false;
 
   const getStatus = () => (tracking.store.getSnapshot().isLocationOff ? 'degraded' : 'ok');
 
+  const isShiftOnServer = (shift) => shift.id === serverState.document.getSnapshot().shift?.id;
+
   function isDue() {
-    const { shift } = driverState.getSnapshot();
-    const isShiftOnServer = shift !== null && shift.id === serverState.document.getSnapshot().shift?.id;
-    const deadline = realtime.isConnected() ? regularDeadline : fallbackDeadline;
-    return isShiftOnServer && (deadline.isDue() || getStatus() !== lastStatus);
+    const deadline = realtime.isConnected() && wasLastDelivered ? regularDeadline : fallbackDeadline;
+    return deadline.isDue() || getStatus() !== lastStatus;
   }
 
   async function sendIfDue() {
-    if (!isDue()) return;
+    const { shift } = driverState.getSnapshot();
+    if (shift === null || !isDue()) return;
     regularDeadline.schedule(HEARTBEAT_INTERVAL_MS);
     fallbackDeadline.schedule(FALLBACK_INTERVAL_MS);
-    // The platforms emit no event when a permission changes or the task stops.
+    wasLastDelivered = false;
+    // The platforms emit no event when a permission changes or the notification is dismissed.
     await permissions.refreshPermissions();
     await tracking.reconcileTracking();
     lastStatus = getStatus();
-    try {
-      const response = await postHeartbeat(sessionClient, { id: createUuid(), status: lastStatus });
-      await serverState.refreshIfOutdated(response);
-    } catch (error) {
-      regularDeadline.schedule(FALLBACK_INTERVAL_MS);
-      throw error;
-    }
+    if (!isShiftOnServer(shift)) return;
+    const response = await postHeartbeat(sessionClient, { id: createUuid(), status: lastStatus });
+    wasLastDelivered = true;
+    await serverState.refreshIfOutdated(response);
   }
 
   return { sendIfDue: shareConcurrentCalls(sendIfDue) };
