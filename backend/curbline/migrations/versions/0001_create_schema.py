@@ -27,6 +27,7 @@ def upgrade() -> None:
             sa.Enum("webhook", "mail", native_enum=False, create_constraint=True, length=32),
             nullable=False,
         ),
+        sa.Column("driver_id", sa.Text(), nullable=True),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "status",
@@ -35,10 +36,12 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("last_error", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_items")),
     )
+    op.create_index(op.f("ix_outbox_items_driver_id"), "outbox_items", ["driver_id"], unique=False)
     op.create_index(
         op.f("ix_outbox_items_kind_next_attempt_at"),
         "outbox_items",
@@ -74,14 +77,14 @@ def upgrade() -> None:
         "sign_in_failures",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("username_hash", sa.Text(), nullable=False),
-        sa.Column("client_ip", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
         sa.Column("failed_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_failures")),
     )
     op.create_index(
-        op.f("ix_sign_in_failures_client_ip_failed_at"),
+        op.f("ix_sign_in_failures_source_failed_at"),
         "sign_in_failures",
-        ["client_ip", "failed_at"],
+        ["source", "failed_at"],
         unique=False,
     )
     op.create_table(
@@ -130,6 +133,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
         sa.UniqueConstraint("driver_id", name=op.f("uq_auth_sessions_driver_id")),
     )
+    op.create_table(
+        "password_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("driver_id", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_password_codes_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_codes")),
+    )
+    op.create_index(op.f("ix_password_codes_driver_id"), "password_codes", ["driver_id"], unique=False)
     op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
