@@ -19,13 +19,29 @@ class AuthSession(Base):
 
 
 class SignInFailure(Base):
+    """An incorrect password or password code."""
+
     __tablename__ = "sign_in_failures"
-    __table_args__ = (Index(None, "client_ip", "failed_at"),)
+    __table_args__ = (Index(None, "source", "failed_at"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     username_hash: Mapped[str]
-    client_ip: Mapped[str]
+    # The client's IP address, or `driver:<id>` for a signed-in driver.
+    source: Mapped[str]
     failed_at: Mapped[datetime]
+
+
+class PasswordCode(Base):
+    """A mailed code. The row outlives the code, because it counts toward the driver's limits."""
+
+    __tablename__ = "password_codes"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    driver_id: Mapped[str] = mapped_column(ForeignKey("drivers.id"), index=True)
+    # NULL once the code is used, replaced or revoked.
+    code_hash: Mapped[str | None]
+    created_at: Mapped[datetime]
+    failure_count: Mapped[int] = mapped_column(default=0)
 
 
 class ApiKey(Base):

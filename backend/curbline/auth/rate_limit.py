@@ -1,32 +1,33 @@
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.hashing import compute_digest
 from curbline.auth.models import SignInFailure
 from curbline.core.errors import TooManyAttemptsError
+from curbline.drivers.models import Driver
 
 FAILURE_WINDOW = timedelta(minutes=15)
-MAX_FAILURES_PER_USERNAME_AND_IP = 10
-MAX_FAILURES_PER_IP = 100
+MAX_FAILURES_PER_USERNAME_AND_SOURCE = 10
+MAX_FAILURES_PER_SOURCE = 100
 
 
-async def enforce_sign_in_limit(session: AsyncSession, username: str, client_ip: str, now: datetime) -> None:
-    """Raise when a limit is reached. Locks `client_ip`, so that parallel attempts count one by one."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(client_ip))))
-    ip_failures = list(
+async def enforce_sign_in_limit(session: AsyncSession, username: str, source: str, now: datetime) -> None:
+    """Raise when a limit is reached. Locks `source`, so that parallel attempts count one by one."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(source))))
+    source_failures = list(
         await session.scalars(
             select(SignInFailure)
-            .where(SignInFailure.client_ip == client_ip, SignInFailure.failed_at > now - FAILURE_WINDOW)
+            .where(SignInFailure.source == source, SignInFailure.failed_at > now - FAILURE_WINDOW)
             .order_by(SignInFailure.failed_at.desc())
         )
     )
     username_hash = compute_digest(username)
-    username_failures = [failure for failure in ip_failures if failure.username_hash == username_hash]
-    enforce_failure_count(username_failures, MAX_FAILURES_PER_USERNAME_AND_IP, now)
-    enforce_failure_count(ip_failures, MAX_FAILURES_PER_IP, now)
+    username_failures = [failure for failure in source_failures if failure.username_hash == username_hash]
+    enforce_failure_count(username_failures, MAX_FAILURES_PER_USERNAME_AND_SOURCE, now)
+    enforce_failure_count(source_failures, MAX_FAILURES_PER_SOURCE, now)
 
 
 def enforce_failure_count(newest_failures: list[SignInFailure], max_count: int, now: datetime) -> None:
@@ -35,5 +36,10 @@ def enforce_failure_count(newest_failures: list[SignInFailure], max_count: int, 
         raise TooManyAttemptsError(ceil((retry_at - now).total_seconds()))
 
 
-def record_sign_in_failure(session: AsyncSession, username: str, client_ip: str, now: datetime) -> None:
-    session.add(SignInFailure(username_hash=compute_digest(username), client_ip=client_ip, failed_at=now))
+def record_sign_in_failure(session: AsyncSession, username: str, source: str, now: datetime) -> None:
+    session.add(SignInFailure(username_hash=compute_digest(username), source=source, failed_at=now))
+
+
+async def delete_sign_in_failures(session: AsyncSession, driver: Driver) -> None:
+    username_hashes = [compute_digest(login) for login in (driver.username, driver.email) if login]
+    await session.execute(delete(SignInFailure).where(SignInFailure.username_hash.in_(username_hashes)))

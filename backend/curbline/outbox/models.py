@@ -23,9 +23,13 @@ class OutboxItem(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     kind: Mapped[OutboxKind]
+    # The driver whom the payload concerns, so that erasure can find it.
+    driver_id: Mapped[str | None] = mapped_column(index=True)
     payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
     status: Mapped[DeliveryStatus] = mapped_column(default="pending")
     created_at: Mapped[datetime]
     next_attempt_at: Mapped[datetime]
+    # Set for content that is useless when late, such as a password code.
+    expires_at: Mapped[datetime | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     last_error: Mapped[str | None]

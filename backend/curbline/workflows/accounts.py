@@ -1,12 +1,15 @@
 from datetime import datetime
 
+from pydantic import SecretStr
 from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.hashing import hash_password, verify_password
+from curbline.auth.password_codes import revoke_password_codes
+from curbline.auth.passwords import invite_driver, set_password_hash
 from curbline.auth.service import revoke_auth_session
 from curbline.core.database import assign_columns, get_row, has_column_values, insert_if_absent, lock_row
-from curbline.core.errors import ConflictError, IdConflictError
+from curbline.core.errors import ConflictError, IdConflictError, InvalidFieldError
 from curbline.drivers.models import Driver, Vehicle
 from curbline.drivers.schemas import DriverCreate, DriverUpdate
 from curbline.outbox.notifications import notify_driver
@@ -27,14 +30,24 @@ async def validate_logins_unused(session: AsyncSession, driver_id: str, *logins:
         raise ConflictError("login-in-use", f"The username or email belongs to driver '{owner_id}'")
 
 
-async def create_driver(session: AsyncSession, request: DriverCreate) -> Driver:
+def validate_sign_in_possible(email: str | None, password_hash: str | None) -> None:
+    if email is None and password_hash is None:
+        raise InvalidFieldError("email", "Required unless the driver has a password")
+
+
+async def create_driver(
+    session: AsyncSession, request: DriverCreate, jwt_secret: SecretStr, now: datetime
+) -> Driver:
     await get_row(session, Vehicle, request.vehicle_id)
     values = request.model_dump(exclude={"password"})
     password_hash = await hash_password(request.password) if request.password else None
+    validate_sign_in_possible(request.email, password_hash)
     is_new = await insert_if_absent(session, Driver, values | {"password_hash": password_hash})
     await validate_logins_unused(session, request.id, request.username, request.email)
     driver = await get_row(session, Driver, request.id)
     if is_new:
+        if password_hash is None:
+            await invite_driver(session, driver, jwt_secret, now)
         return driver
     has_same_password = not request.password or await verify_password(request.password, driver.password_hash)
     if not (has_column_values(driver, values) and has_same_password):
@@ -42,17 +55,25 @@ async def create_driver(session: AsyncSession, request: DriverCreate) -> Driver:
     return driver
 
 
-async def update_driver(session: AsyncSession, driver_id: str, request: DriverUpdate) -> None:
+async def update_driver(
+    session: AsyncSession, driver_id: str, request: DriverUpdate, jwt_secret: SecretStr, now: datetime
+) -> None:
     changes = request.model_dump()
-    if "password" in changes:
-        changes["password_hash"] = await hash_password(changes.pop("password"))
+    password_hash = await hash_password(changes.pop("password")) if "password" in changes else None
     driver = await lock_unerased_driver(session, driver_id)
     await validate_logins_unused(session, driver_id, changes.get("username"), changes.get("email"))
     if "vehicle_id" in changes:
         await get_row(session, Vehicle, changes["vehicle_id"])
+    previous_email = driver.email
     assign_columns(driver, changes)
-    if "password_hash" in changes:
+    if password_hash is not None:
+        await set_password_hash(session, driver, password_hash)
         await revoke_auth_session(session, driver_id)
+    if driver.email != previous_email:
+        validate_sign_in_possible(driver.email, driver.password_hash)
+        await revoke_password_codes(session, driver_id)
+        if driver.password_hash is None:
+            await invite_driver(session, driver, jwt_secret, now)
 
 
 async def lock_unerased_driver(session: AsyncSession, driver_id: str) -> Driver:
@@ -70,6 +91,7 @@ async def deactivate_driver(session: AsyncSession, driver_id: str, now: datetime
     # Listeners handle notifications in order: this one must precede the revocation that closes the sockets.
     await notify_driver(session, driver_id, "account:inactive")
     await revoke_auth_session(session, driver_id)
+    await revoke_password_codes(session, driver_id)
     if offer := await expire_if_overdue(session, await find_open_offer(session, driver_id), now):
         # The phone can hold events of an accepted trip that it is no longer allowed to send.
         offer.needs_review = offer.accepted_at is not None

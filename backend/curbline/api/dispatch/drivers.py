@@ -2,20 +2,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from curbline.api.dependencies import Now, Session
+from curbline.api.dependencies import Context, Now, Session
 from curbline.api.errors import describe_errors
 from curbline.core.pagination import Page
 from curbline.core.schemas import Identifier
 from curbline.drivers.schemas import DriverCreate, DriverUpdate
-from curbline.workflows import accounts, fleet
+from curbline.workflows import accounts, erasure, fleet
 from curbline.workflows.schemas import DispatchDriverResponse, DriverQuery
 
 router = APIRouter(prefix="/drivers")
 
 
 @router.post("", responses=describe_errors({409: "id-conflict, login-in-use"}))
-async def create_driver(body: DriverCreate, session: Session, now: Now) -> DispatchDriverResponse:
-    await accounts.create_driver(session, body)
+async def create_driver(
+    body: DriverCreate, session: Session, context: Context, now: Now
+) -> DispatchDriverResponse:
+    await accounts.create_driver(session, body, context.settings.jwt_secret, now)
     return await fleet.load_dispatch_driver(session, body.id, now)
 
 
@@ -33,9 +35,9 @@ async def get_driver(driver_id: Identifier, session: Session, now: Now) -> Dispa
 
 @router.patch("/{driver_id}", responses=describe_errors({409: "login-in-use, driver-erased"}))
 async def update_driver(
-    driver_id: Identifier, body: DriverUpdate, session: Session, now: Now
+    driver_id: Identifier, body: DriverUpdate, session: Session, context: Context, now: Now
 ) -> DispatchDriverResponse:
-    await accounts.update_driver(session, driver_id, body)
+    await accounts.update_driver(session, driver_id, body, context.settings.jwt_secret, now)
     return await fleet.load_dispatch_driver(session, driver_id, now)
 
 
@@ -48,4 +50,11 @@ async def deactivate_driver(driver_id: Identifier, session: Session, now: Now) -
 @router.post("/{driver_id}/reactivate", responses=describe_errors({409: "driver-erased"}))
 async def reactivate_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
     await accounts.reactivate_driver(session, driver_id)
+    return await fleet.load_dispatch_driver(session, driver_id, now)
+
+
+@router.post("/{driver_id}/erase")
+async def erase_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
+    """Deactivate the account and erase its personal data permanently. Trip records remain."""
+    await erasure.erase_driver(session, driver_id, now)
     return await fleet.load_dispatch_driver(session, driver_id, now)

@@ -1,4 +1,6 @@
-from fastapi import APIRouter, Request
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Request
 
 from curbline.api.dependencies import Context, DriverId, Now, Session
 from curbline.api.errors import describe_errors
@@ -15,9 +17,17 @@ from curbline.workflows.auth_sessions import refresh_auth_session
 router = APIRouter(prefix="/auth")
 
 
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
+
+
 @router.post("/login", responses=describe_errors({401: "invalid-credentials", 429: "too-many-attempts"}))
-async def sign_in_driver(body: LoginRequest, request: Request, context: Context, now: Now) -> TokenResponse:
-    client_ip = request.client.host if request.client else ""
+async def sign_in_driver(
+    body: LoginRequest, client_ip: ClientIp, context: Context, now: Now
+) -> TokenResponse:
     async with open_transaction(context.session_factory) as session:
         await enforce_sign_in_limit(session, body.username, client_ip, now)
         driver = await find_driver_by_login(session, body.username)
