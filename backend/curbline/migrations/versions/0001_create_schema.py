@@ -381,6 +381,17 @@ def upgrade() -> None:
     op.create_index(op.f("ix_messages_offer_id"), "messages", ["offer_id"], unique=False)
     op.create_index(op.f("ix_messages_trip_id"), "messages", ["trip_id"], unique=False)
     op.create_table(
+        "signatures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("offer_id", sa.Text(), nullable=False),
+        sa.Column("image_digest", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_signatures_offer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
+    )
+    op.create_index(op.f("ix_signatures_offer_id"), "signatures", ["offer_id"], unique=False)
+    op.create_table(
         "trip_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
