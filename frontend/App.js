@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
@@ -20,18 +19,16 @@ export default function App({ services, deviceViews }) {
   return (
     <ServicesContext value={services}>
       <DeviceViewsContext value={deviceViews}>
-        <QueryClientProvider client={services.queryClient}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <PaperProvider theme={theme.paper}>
-              <StatusBar style={theme.statusBarStyle} />
-              <StartupLoader>
-                <ErrorBoundary>
-                  <AppNavigator theme={theme.navigation} />
-                </ErrorBoundary>
-              </StartupLoader>
-            </PaperProvider>
-          </SafeAreaProvider>
-        </QueryClientProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <PaperProvider theme={theme.paper}>
+            <StatusBar style={theme.statusBarStyle} />
+            <StartupLoader>
+              <ErrorBoundary>
+                <AppNavigator theme={theme.navigation} />
+              </ErrorBoundary>
+            </StartupLoader>
+          </PaperProvider>
+        </SafeAreaProvider>
       </DeviceViewsContext>
     </ServicesContext>
   );

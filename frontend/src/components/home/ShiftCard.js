@@ -15,7 +15,8 @@ const AVAILABILITY_BADGES = {
 /** The driver's availability, the shift's timers and the controls that start and end it. */
 export default function ShiftCard() {
   const { shift, availability, activeTrip } = useDriverState();
-  const { isTracking } = useTracking();
+  const { isTracking, isLocationOff } = useTracking();
+  const canTakeOverShift = isLocationOff && !isTracking;
 
   return (
     <Card>
@@ -25,12 +26,12 @@ export default function ShiftCard() {
       ) : (
         <AppText color="onSurfaceVariant">You are off shift. Your location is not being recorded.</AppText>
       )}
-      {shift && !isTracking && (
+      {canTakeOverShift && (
         <AppText color="onSurfaceVariant">
           Your shift is still open. Go online to continue it on this phone.
         </AppText>
       )}
-      <ShiftControls shift={shift} activeTrip={activeTrip} isTracking={isTracking} />
+      <ShiftControls shift={shift} activeTrip={activeTrip} canTakeOverShift={canTakeOverShift} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import ErrorBanner from '../ErrorBanner.js';
 import { Button } from '../ui/index.js';
 
 /** GO ONLINE and GO OFFLINE. An open shift that this phone does not track offers both. */
-export default function ShiftControls({ shift, activeTrip, isTracking }) {
+export default function ShiftControls({ shift, activeTrip, canTakeOverShift }) {
   const navigation = useNavigation();
   const { haptics, permissions, shifts } = useServices();
   const { isOffline, waitingCount } = useSyncStatus();
@@ -49,7 +49,7 @@ export default function ShiftControls({ shift, activeTrip, isTracking }) {
 
   return (
     <>
-      {!isTracking && (
+      {(!shift || canTakeOverShift) && (
         <Button size="large" label="GO ONLINE" onPress={permissionCheck.runAction} {...buttonProps} />
       )}
       {shift && <Button variant="danger" label="GO OFFLINE" onPress={handleGoOffline} {...buttonProps} />}

@@ -62,7 +62,14 @@ export default function Banner({
 
   if (onPress) {
     return (
-      <TouchableRipple borderless role="button" onPress={onPress} style={bannerStyle}>
+      <TouchableRipple
+        borderless
+        role="button"
+        accessibilityLabel={title}
+        accessibilityHint={message}
+        onPress={onPress}
+        style={bannerStyle}
+      >
         {content}
       </TouchableRipple>
     );

@@ -10,12 +10,8 @@ import { useAction } from '../../hooks/useAction.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useServices } from '../../hooks/useServices.js';
 
-function removeSpaces(text) {
-  return text.replace(/\s/g, '');
-}
-
 const CODE_RULES = {
-  validate: (code) => /^\d{6}$/.test(removeSpaces(code)) || 'Enter the 6 digits from the e-mail.',
+  validate: (code) => /^\s*(\d\s*){6}$/.test(code) || 'Enter the 6 digits from the e-mail.',
 };
 
 export default function ResetPasswordScreen({ navigation, route }) {
@@ -28,9 +24,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
   const codeRequest = useAction(auth.requestPasswordReset);
   const passwordReset = useAction(auth.confirmPasswordReset);
 
-  const submitForm = handleSubmit(({ code, newPassword }) =>
-    passwordReset.runAction({ username, code: removeSpaces(code), newPassword }),
-  );
+  const submitForm = handleSubmit((values) => passwordReset.runAction({ username, ...values }));
 
   function resendCode() {
     passwordReset.clearError();
