@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from functools import partial
 
 import pytest
@@ -13,6 +14,7 @@ from dev.server.database import create_temporary_database
 from dev.server.fake_clock import FakeClock
 from tests.support import actions
 from tests.support.builders import START_TIME
+from tests.support.sockets import open_socket, serve_app
 
 MIN_BCRYPT_ROUNDS = 4
 
@@ -111,3 +113,24 @@ async def offer(dispatch_client, driver, shift, trip):
 @pytest.fixture
 async def active_trip(driver, offer):
     return await actions.accept_offer(driver, offer)
+
+
+@pytest.fixture
+async def server_url(app):
+    """The loopback URL of a uvicorn server that runs `app`."""
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture
+async def connect_socket(server_url):
+    """Takes a signed-in driver and returns a connected SocketClient, which is closed after the test."""
+    async with AsyncExitStack() as stack:
+        yield lambda driver: stack.enter_async_context(
+            open_socket(server_url, {"token": driver.access_token})
+        )
+
+
+@pytest.fixture
+async def driver_socket(connect_socket, driver):
+    return await connect_socket(driver)

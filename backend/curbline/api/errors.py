@@ -58,5 +58,6 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).phrase.lower().replace(" ", "-")
+        status_name = HTTPStatus(error.status_code).phrase.lower().replace(" ", "-")
+        code = "request-too-large" if error.status_code == 413 else status_name
         return build_error_response(error.status_code, code, error.detail, error.headers)

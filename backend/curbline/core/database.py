@@ -4,12 +4,14 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, Literal, TypeVar
 
-from sqlalchemy import DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from curbline.core.errors import ApiError, NotFoundError
+
+CONNECT_TIMEOUT_SECONDS = 5
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -40,8 +42,11 @@ ModelT = TypeVar("ModelT", bound=Base)
 
 def create_database_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
     """Create an asyncpg engine whose errors omit bound values, which can be personal data."""
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
-    return create_async_engine(url, hide_parameters=True, **pool_options)
+    # asyncpg parses the URL itself, because SQLAlchemy cannot pass it libpq parameters such as sslmode.
+    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
+    return create_async_engine(
+        "postgresql+asyncpg://", connect_args=connect_args, hide_parameters=True, **pool_options
+    )
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -57,3 +57,17 @@ class TooManyAttemptsError(ApiError):
     def __init__(self, retry_after_seconds: int) -> None:
         super().__init__("too-many-attempts", f"Too many attempts; retry in {retry_after_seconds} s")
         self.headers = {"Retry-After": str(retry_after_seconds)}
+
+
+class InternalServerError(ApiError):
+    status_code = 500
+
+    def __init__(self) -> None:
+        super().__init__("internal-error", "The server failed to handle the request")
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+
+    def __init__(self) -> None:
+        super().__init__("service-unavailable", "The service is temporarily unavailable; retry the request")

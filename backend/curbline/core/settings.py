@@ -1,8 +1,8 @@
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
@@ -17,6 +17,7 @@ def require_https_or_loopback(url: HttpUrl) -> HttpUrl:
 
 
 SecureUrl = Annotated[HttpUrl, AfterValidator(require_https_or_loopback)]
+LogLevel = Annotated[Literal["debug", "info", "warning", "error"], BeforeValidator(str.lower)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -27,6 +28,7 @@ class ApiSettings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     public_url: SecureUrl
     upload_directory: Path
+    log_level: LogLevel = "info"
 
     @property
     def public_origin(self) -> str:

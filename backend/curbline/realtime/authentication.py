@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curbline.auth.models import AuthSession
+from curbline.auth.service import authenticate_token
+from curbline.auth.tokens import decode_token
+from curbline.core.context import AppContext
+from curbline.core.database import get_row
+from curbline.core.errors import AccountInactiveError, UnauthorizedError
+from curbline.drivers.models import Driver
+from curbline.realtime.registry import DriverSocket, SocketRegistry
+
+
+class SocketRevokedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid-token", "The socket's auth session is revoked")
+
+
+async def authenticate_socket(
+    context: AppContext, registry: SocketRegistry, socket_id: str, access_token: str
+) -> None:
+    """Add the socket to `registry`, or raise.
+
+    Registration precedes the query, so the listener cannot miss a revocation that commits after the
+    query has read the auth session. The listener then removes the socket, and the query runs again.
+    """
+    jwt_secret = context.settings.jwt_secret
+    claims = decode_token(access_token, jwt_secret)
+    socket = DriverSocket(socket_id, claims.driver_id, claims.auth_session_id)
+    try:
+        while registry.find_socket(socket_id) is not socket:
+            registry.add_socket(socket)
+            async with context.session_factory() as session:
+                await authenticate_token(session, access_token, "access", jwt_secret)
+    except BaseException:
+        registry.remove_socket(socket_id)
+        raise
+    socket.is_authenticated = True
+
+
+async def find_auth_session_id(session: AsyncSession, driver_id: str) -> UUID | None:
+    return await session.scalar(select(AuthSession.id).where(AuthSession.driver_id == driver_id))
+
+
+async def validate_auth_session(session: AsyncSession, socket: DriverSocket) -> None:
+    """A socket lasts as long as its auth session, whatever the expiry of its handshake's token."""
+    if await find_auth_session_id(session, socket.driver_id) == socket.auth_session_id:
+        return
+    driver = await get_row(session, Driver, socket.driver_id)
+    raise SocketRevokedError if driver.status == "active" else AccountInactiveError

@@ -1,0 +1,95 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from curbline.core.context import AppContext
+from curbline.core.database import open_transaction
+from curbline.core.errors import InternalServerError, InvalidFieldError, ServiceUnavailableError
+from curbline.core.failures import report_failure
+from curbline.locations.models import TrackingState
+from curbline.messages.schemas import DriverMessageCreate
+from curbline.messages.service import build_message_response
+from curbline.realtime.authentication import SocketRevokedError, authenticate_socket, validate_auth_session
+from curbline.realtime.registry import DriverSocket, SocketRegistry
+from curbline.realtime.schemas import Presence, parse_access_token, parse_payload
+from curbline.workflows.messages import send_driver_message
+
+# When the whole fleet reconnects, the rest of the connection pool stays free for HTTP requests.
+MAX_CONCURRENT_TRANSACTIONS = 8
+
+Ack = dict[str, object]
+
+
+def build_error_body(error: Exception) -> dict[str, str]:
+    api_error = report_failure(error)
+    # An ack has no HTTP status, so one code stands for every fault after which the app retries.
+    if isinstance(api_error, InternalServerError):
+        api_error = ServiceUnavailableError()
+    return {"code": api_error.code, "message": api_error.message}
+
+
+class SocketHandlers:
+    """Events from the app. An exception that escapes a handler would leave the app without an answer."""
+
+    def __init__(self, context: AppContext, registry: SocketRegistry) -> None:
+        self._context = context
+        self._registry = registry
+        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
+
+    async def handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
+        try:
+            async with self._semaphore:
+                await authenticate_socket(self._context, self._registry, socket_id, parse_access_token(auth))
+        except Exception as error:
+            body = build_error_body(error)
+            raise socketio.exceptions.ConnectionRefusedError(body["message"], body) from None
+
+    async def handle_disconnect(self, socket_id: str, _reason: object) -> None:
+        self._registry.remove_socket(socket_id)
+
+    async def handle_message_send(self, socket_id: str, *arguments: object) -> Ack:
+        try:
+            socket = self._get_socket(socket_id)
+            async with self._open_authenticated_transaction(socket) as session:
+                request = parse_payload(DriverMessageCreate, arguments)
+                message = await send_driver_message(session, socket.driver_id, request, self._context.clock())
+                # A revocation can have committed while this transaction waited for the driver's lock.
+                await validate_auth_session(session, socket)
+            return {"message": build_message_response(message).model_dump(mode="json", by_alias=True)}
+        except Exception as error:
+            return {"error": build_error_body(error)}
+
+    async def handle_presence(self, socket_id: str, *arguments: object) -> Ack:
+        """Stores nothing off shift, when the driver has no tracking state."""
+        try:
+            socket = self._get_socket(socket_id)
+            async with self._open_authenticated_transaction(socket) as session:
+                await session.execute(
+                    update(TrackingState)
+                    .where(TrackingState.driver_id == socket.driver_id)
+                    .values(app_state=parse_payload(Presence, arguments).app_state)
+                )
+            return {}
+        except Exception as error:
+            return {"error": build_error_body(error)}
+
+    async def handle_unknown_event(self, *_arguments: object) -> Ack:
+        return {
+            "error": build_error_body(InvalidFieldError("event", "Expected 'message:send' or 'presence'"))
+        }
+
+    def _get_socket(self, socket_id: str) -> DriverSocket:
+        socket = self._registry.find_socket(socket_id)
+        if socket is None:
+            raise SocketRevokedError
+        return socket
+
+    @asynccontextmanager
+    async def _open_authenticated_transaction(self, socket: DriverSocket) -> AsyncIterator[AsyncSession]:
+        async with self._semaphore, open_transaction(self._context.session_factory) as session:
+            await validate_auth_session(session, socket)
+            yield session
