@@ -60,5 +60,4 @@ export const FIELD_LABELS = {
   requiresWait: 'need for wait time',
   requiresSignature: 'need for a signature',
   noShowWaitMinutes: 'no-show wait',
-  externalReference: 'trip number',
 };

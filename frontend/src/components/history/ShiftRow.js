@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ROUTES } from '../../constants/routes.js';
 import { useRegion } from '../../hooks/useRegion.js';
@@ -10,10 +10,18 @@ import { formatShiftDuration, formatShiftHours } from '../../utils/formatShift.j
 import { joinDetails } from '../../utils/tripText.js';
 import { Badge, Card, ListRow, SectionLabel } from '../ui/index.js';
 
+// In a narrower window, or with large text, a badge would squeeze the hours beside it.
+const MIN_BADGE_WINDOW_WIDTH = 380;
+
 /** One shift. Consecutive rows of a month join into one card, and the first carries the month's label. */
 export default function ShiftRow({ shift, isFirst, isLast }) {
   const navigation = useNavigation();
   const { timeZone } = useRegion();
+  const { width, fontScale } = useWindowDimensions();
+  const countLabel = formatCount(shift.tripCount, 'trip');
+  const badge = width / fontScale >= MIN_BADGE_WINDOW_WIDTH && (
+    <Badge label={countLabel} tone={shift.tripCount > 0 ? 'primary' : 'neutral'} style={styles.badge} />
+  );
 
   return (
     <View>
@@ -23,13 +31,8 @@ export default function ShiftRow({ shift, isFirst, isLast }) {
           hasDivider={!isFirst}
           title={formatDay(shift.startedAt, timeZone)}
           subtitle={joinDetails(formatShiftHours(shift, timeZone), formatShiftDuration(shift))}
-          trailing={
-            <Badge
-              label={formatCount(shift.tripCount, 'trip')}
-              tone={shift.tripCount > 0 ? 'primary' : 'neutral'}
-              style={styles.badge}
-            />
-          }
+          value={!badge && countLabel}
+          trailing={badge}
           onPress={() => navigation.navigate(ROUTES.SHIFT_TRIPS, { shift })}
         />
       </Card>

@@ -77,6 +77,7 @@ export default function MessageComposer({ label, draft, onChangeDraft, onSend })
           maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           style={[
             styles.input,
+            !draft && styles.emptyInput,
             { color: colors.onSurface, backgroundColor: colors.surface, borderColor: colors.outline },
           ]}
         />
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
+  emptyInput: { height: SIZES.button },
   sendButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button, borderWidth: 0 },
 });

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-only',
   },
   baseline: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, bottom: '25%', height: 1 },
-  placeholder: { opacity: 0.65 },
+  placeholder: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg, opacity: 0.65 },
 });

@@ -5,7 +5,7 @@ import { EVENT_LABELS } from '../../constants/tripLabels.js';
 import { TRIP_STAGES } from '../../constants/tripStages.js';
 import { useRecordEvent } from '../../hooks/useRecordEvent.js';
 import ErrorBanner from '../ErrorBanner.js';
-import { AppText, Button } from '../ui/index.js';
+import { Button } from '../ui/index.js';
 
 /** Records the next stage of `trip`, or first asks for the signature that completing it requires. */
 export default function StageButton({ trip }) {
@@ -17,11 +17,6 @@ export default function StageButton({ trip }) {
   return (
     <>
       <ErrorBanner errorCode={errorCode} />
-      {needsSignature && (
-        <AppText variant="label" color="warning" align="center">
-          Signature needed at drop-off
-        </AppText>
-      )}
       <Button
         size="large"
         icon={isCoolingDown ? 'check' : undefined}

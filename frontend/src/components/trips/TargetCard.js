@@ -16,6 +16,7 @@ import TripBadges from './TripBadges.js';
 import TripNotes from './TripNotes.js';
 
 const MIN_ADDRESS_WIDTH = 190;
+const BADGE_KINDS = { pickup: ['mobility', 'passengers'], dropoff: ['mobility', 'signature'] };
 
 function formatCaption(trip, timeZone) {
   return getTripTarget(trip) === 'pickup'
@@ -30,7 +31,8 @@ export default function TargetCard({ trip }) {
   const { timeZone } = useRegion();
   const { fontScale } = useWindowDimensions();
   const navigationApp = useNavigationApp();
-  const { address, lat, lng } = trip[getTripTarget(trip)];
+  const target = getTripTarget(trip);
+  const { address, lat, lng } = trip[target];
   const isCompact = trip.status === 'arrived';
 
   const directions = useAction(() =>
@@ -58,7 +60,7 @@ export default function TargetCard({ trip }) {
         />
       </SplitRow>
       <ErrorBanner errorCode={directions.errorCode} />
-      <TripBadges trip={trip} kinds={['mobility', 'passengers']} />
+      <TripBadges trip={trip} kinds={BADGE_KINDS[target]} />
       <TripNotes notes={trip.notes} />
     </Card>
   );

@@ -22,7 +22,7 @@ const BADGE_BUILDERS = {
 };
 
 /** The badges among `kinds` that apply to `trip`: its service type and needs, after any `children`. */
-export default function TripBadges({ trip, kinds = Object.keys(BADGE_BUILDERS), children }) {
+export default function TripBadges({ trip, kinds, children }) {
   const badges = kinds.map((kind) => BADGE_BUILDERS[kind](trip)).filter(Boolean);
   if (badges.length === 0) return null;
 

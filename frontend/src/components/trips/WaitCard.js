@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useRecordEvent } from '../../hooks/useRecordEvent.js';
+import { SPACING } from '../../theme/index.js';
 import { formatTimer } from '../../utils/formatDuration.js';
 import { getWaitDurationMs, getWaitMinutes, isWaitOpen } from '../../utils/tripRules.js';
 import { joinDetails } from '../../utils/tripText.js';
@@ -48,5 +49,5 @@ export default function WaitCard({ trip }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.xs },
 });

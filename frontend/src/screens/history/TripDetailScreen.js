@@ -30,7 +30,11 @@ export default function TripDetailScreen({ route }) {
   const wasAccepted = trip.events.length > 0;
 
   return (
-    <Screen title="Trip details" onRefresh={() => query.refetch()}>
+    <Screen
+      title="Trip details"
+      footer={wasAccepted && <MessagesButton trip={trip} />}
+      onRefresh={() => query.refetch()}
+    >
       <RefreshErrorBanner query={query} />
       <TripBadges trip={trip} kinds={['service', 'mobility', 'passengers']}>
         <TripStatusBadge trip={trip} />
@@ -42,7 +46,6 @@ export default function TripDetailScreen({ route }) {
       <SectionLabel>Timeline</SectionLabel>
       <TripTimeline trip={trip} />
       <TripFacts trip={trip} />
-      {wasAccepted && <MessagesButton trip={trip} />}
       <NotesCard notes={trip.notes} />
     </Screen>
   );

@@ -1,0 +1,36 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SIGNATURE_LABELS } from '../../constants/tripLabels.js';
+import { SPACING, useAppTheme } from '../../theme/index.js';
+import { Button } from '../ui/index.js';
+
+const UNSIGNED_STATUSES = ['unable', 'declined'];
+
+/** The choices that replace a signature. They are disabled once there is one, so a slip cannot erase it. */
+export default function UnsignedOptions({ signatureStatus, onSelect }) {
+  const { colors } = useAppTheme();
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.options} contentContainerStyle={styles.row}>
+      {UNSIGNED_STATUSES.map((status) => (
+        <Button
+          key={status}
+          role="radio"
+          aria-checked={status === signatureStatus}
+          variant="tonal"
+          size="small"
+          label={SIGNATURE_LABELS[status]}
+          isDisabled={signatureStatus === 'signed'}
+          onPress={() => onSelect(status)}
+          style={[styles.option, status === signatureStatus && { borderColor: colors.primary }]}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexGrow: 0 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  option: { flex: 1, paddingHorizontal: SPACING.xs, borderWidth: 2, borderColor: 'transparent' },
+});
