@@ -1,5 +1,6 @@
 import { shareConcurrentCalls } from './core/concurrency.js';
 import { logUnexpectedError } from './core/errors.js';
+import { createDerivedStore } from './core/store.js';
 
 const SYNC_INTERVAL_MS = 1_000;
 
@@ -21,6 +22,7 @@ export function createLifecycle({
   notificationTaps,
   syncCycle,
 }) {
+  const serverShiftId = createDerivedStore([serverState.document], ({ shift }) => shift?.id);
   let isLoaded = false;
   let cleanupFunctions = null;
 
@@ -91,6 +93,8 @@ export function createLifecycle({
     return [
       () => clearInterval(intervalId),
       auth.store.subscribe(handleAuthChange),
+      // The server keeps presence per shift.
+      serverShiftId.subscribe(sendPresence),
       device.appState.addListener(createHandler(handleAppStateChange)),
       device.network.addListener(handleNetworkChange),
       device.notifications.addOpenListener(notificationTaps.handleTap),

@@ -1,6 +1,6 @@
 /** @typedef {import('./schema.d.ts').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Driver']>} */
+/** @returns {Promise<Schemas['DriverResponse']>} */
 export function fetchDriver(client) {
   return client.sendRequest({ method: 'GET', url: '/me' });
 }
@@ -11,7 +11,7 @@ export function fetchDriverState(client) {
 }
 
 /**
- * @param {Schemas['PasswordChange']} change
+ * @param {Schemas['PasswordChangeRequest']} change
  * @returns {Promise<void>}
  */
 export function postPasswordChange(client, change) {
@@ -20,7 +20,7 @@ export function postPasswordChange(client, change) {
 
 /**
  * @param {Schemas['DeletionRequest']} request
- * @returns {Promise<Schemas['Driver']>}
+ * @returns {Promise<Schemas['DriverResponse']>}
  */
 export function postDeletionRequest(client, request) {
   return client.sendRequest({ method: 'POST', url: '/me/deletion-request', data: request });

@@ -2,15 +2,15 @@
 
 /**
  * @param {Schemas['LoginRequest']} credentials
- * @returns {Promise<Schemas['Tokens']>}
+ * @returns {Promise<Schemas['TokenResponse']>}
  */
 export function postLogin(client, credentials) {
   return client.sendRequest({ method: 'POST', url: '/auth/login', data: credentials });
 }
 
 /**
- * @param {Schemas['Tokens']['refreshToken']} refreshToken
- * @returns {Promise<Schemas['Tokens']>}
+ * @param {Schemas['TokenResponse']['refreshToken']} refreshToken
+ * @returns {Promise<Schemas['TokenResponse']>}
  */
 export function postRefresh(client, refreshToken) {
   return client.sendRequest({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });

@@ -7,8 +7,9 @@ const RETRYABLE_CLIENT_STATUSES = [401, 403, 408, 429];
 export function convertRequestError({ response }, { method, url }) {
   if (!response) return new ServiceError('network-unavailable', `${method} ${url} received no response`);
   const { status, data } = response;
-  // An error without a `code` comes from a proxy and says nothing about the request.
-  if (status >= 500 || typeof data?.code !== 'string') {
+  // A proxy's own error page, or a proxy that hides TLS from the API, says nothing about the request.
+  const isProxyFault = typeof data?.code !== 'string' || data.code === 'https-required';
+  if (status >= 500 || isProxyFault) {
     return new ServiceError('server-unavailable', `${method} ${url} failed with status ${status}`);
   }
   return new ServiceError(data.code, data.message, {

@@ -3,7 +3,7 @@ import { fetchAllPages } from './pagination.js';
 /** @typedef {import('./schema.d.ts').components['schemas']} Schemas */
 
 /**
- * @param {Schemas['ShiftStart']} shiftStart
+ * @param {Schemas['ShiftStartRequest']} shiftStart
  * @returns {Promise<Schemas['DriverState']>}
  */
 export function postShiftStart(client, shiftStart) {
@@ -11,19 +11,19 @@ export function postShiftStart(client, shiftStart) {
 }
 
 /**
- * @param {Schemas['ShiftEnd'] & { shiftId: string }} shiftEnd
+ * @param {Schemas['ShiftEndRequest'] & { shiftId: string }} shiftEnd
  * @returns {Promise<Schemas['DriverState']>}
  */
 export function postShiftEnd(client, { shiftId, ...data }) {
   return client.sendRequest({ method: 'POST', url: `/shifts/${shiftId}/end`, data });
 }
 
-/** @returns {Promise<{ items: Schemas['Shift'][], nextCursor: string | null }>} */
+/** @returns {Promise<Schemas['Page_ShiftResponse_']>} */
 export function fetchShiftPage(client, cursor) {
   return client.sendRequest({ method: 'GET', url: '/shifts', params: { cursor } });
 }
 
-/** @returns {Promise<Schemas['Trip'][]>} */
+/** @returns {Promise<Schemas['TripResponse'][]>} */
 export function fetchShiftTrips(client, shiftId) {
   return fetchAllPages(client, `/shifts/${shiftId}/trips`);
 }

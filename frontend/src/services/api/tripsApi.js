@@ -5,18 +5,18 @@ import { fetchAllPages } from './pagination.js';
 // Dispatch chooses trip ids, so they can hold any character.
 const getTripUrl = (tripId) => `/trips/${encodeURIComponent(tripId)}`;
 
-/** @returns {Promise<Schemas['Trip']>} */
+/** @returns {Promise<Schemas['TripResponse']>} */
 export function fetchTrip(client, { tripId, offerId }) {
   return client.sendRequest({ method: 'GET', url: getTripUrl(tripId), params: { offerId } });
 }
 
-/** @returns {Promise<Schemas['Message'][]>} */
+/** @returns {Promise<Schemas['MessageResponse'][]>} */
 export function fetchTripMessages(client, { tripId, offerId }) {
   return fetchAllPages(client, `${getTripUrl(tripId)}/messages`, { offerId });
 }
 
 /**
- * @param {Schemas['OfferAcceptance'] & { tripId: string }} acceptance
+ * @param {Schemas['AcceptRequest'] & { tripId: string }} acceptance
  * @returns {Promise<Schemas['DriverState']>}
  */
 export function postAcceptance(client, { tripId, ...data }) {
@@ -24,7 +24,7 @@ export function postAcceptance(client, { tripId, ...data }) {
 }
 
 /**
- * @param {Schemas['OfferDecline'] & { tripId: string }} decline
+ * @param {Schemas['DeclineRequest'] & { tripId: string }} decline
  * @returns {Promise<Schemas['DriverState']>}
  */
 export function postDecline(client, { tripId, ...data }) {
@@ -32,7 +32,7 @@ export function postDecline(client, { tripId, ...data }) {
 }
 
 /**
- * @param {Schemas['TripEventCreate'] & { tripId: string }} event
+ * @param {Schemas['TripEventRequest'] & { tripId: string }} event
  * @returns {Promise<Schemas['DriverState']>}
  */
 export function postTripEvent(client, { tripId, ...data }) {

@@ -46,8 +46,13 @@ const DRIVER_ROUTES = {
     return '';
   },
   'POST /locations': (account, { body }) => {
-    body.fixes.forEach((fix) => account.addRecord(account.fixes, fix));
-    return { acceptedCount: body.fixes.length, rejectedFixes: [], ...getVersionFields(account) };
+    const hasShift = (fix) => account.shifts.some(({ id }) => id === fix.shiftId);
+    const acceptedFixes = body.fixes.filter(hasShift);
+    const rejectedFixes = body.fixes
+      .filter((fix) => !hasShift(fix))
+      .map(({ id }) => ({ id, code: 'unknown-shift' }));
+    acceptedFixes.forEach((fix) => account.addRecord(account.fixes, fix));
+    return { acceptedCount: acceptedFixes.length, rejectedFixes, ...getVersionFields(account) };
   },
   'POST /heartbeat': (account, { body }) => {
     account.addRecord(account.heartbeats, body);

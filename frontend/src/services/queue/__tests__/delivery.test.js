@@ -50,6 +50,7 @@ test.each([
   [500, 'internal-error'],
   [408, 'request-timeout'],
   [429, 'too-many-attempts'],
+  [400, 'https-required'],
   [404, undefined],
   [403, undefined],
 ])('retries after status %i with code %s', async (status, code) => {

@@ -1,4 +1,4 @@
-import { startOnTrip } from '../../__tests__/support/scenarios.js';
+import { startOnTrip, startSignedIn } from '../../__tests__/support/scenarios.js';
 
 /** Queues the event 'arrived', one fix and the event 'on_board' without a network. */
 async function startWithThreeItems() {
@@ -76,4 +76,29 @@ test('a refused milestone is no longer applied to the screen', async () => {
   await harness.recordEvent('arrived');
 
   expect(harness.getState().activeTrip.status).toBe('en_route_pickup');
+});
+
+test('fixes of a shift whose start failed can be retried after it', async () => {
+  const harness = await startSignedIn();
+  await harness.setNetworkConnected(false);
+  await harness.goOnline();
+  await harness.emitSample();
+  harness.server.refuseNextRequest('POST /shifts', 409, 'shift-already-open');
+  await harness.setNetworkConnected(true);
+  const [shiftStart, fixBatch] = harness.getPendingUpdates();
+
+  await harness.runAction(({ sync }) => sync.retryUpdate(shiftStart.key));
+  await harness.runAction(({ sync }) => sync.retryUpdate(fixBatch.key));
+
+  expect(harness.server.account.fixes).toHaveLength(1);
+});
+
+test('retrying a failed shift start does not start tracking', async () => {
+  const harness = await startSignedIn();
+  harness.server.refuseNextRequest('POST /shifts', 409, 'shift-already-open');
+  await harness.goOnline();
+
+  await harness.runAction(({ sync }) => sync.retryUpdate(harness.getPendingUpdates()[0].key));
+
+  expect(harness.getTracking()).toMatchObject({ isTracking: false, isLocationOff: true });
 });

@@ -44,3 +44,9 @@ test('failed attempts leave one socket after the server returns', async () => {
 
   expect(harness.server.getSocketCount()).toBe(1);
 });
+
+test('reports presence again when the server confirms a shift', async () => {
+  const harness = await startOnShift();
+
+  expect(harness.server.getSocketPayloads('presence')).toHaveLength(2);
+});
