@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from curbline.api import health
+from curbline.api.dispatch import webhook_events
 from curbline.api.dispatch.router import router as dispatch_router
 from curbline.api.driver.router import router as driver_router
 from curbline.api.errors import describe_errors, register_error_handlers
@@ -80,6 +81,7 @@ def create_app(
         title="Curbline",
         version=version("curbline"),
         lifespan=run_lifespan,
+        webhooks=webhook_events.router,
         generate_unique_id_function=lambda route: route.name,
         docs_url=None,
         redoc_url=None,

@@ -18,9 +18,12 @@ UNAVAILABLE_SQLSTATE_CLASSES = (
 )
 
 
+def unwrap_database_error(error: Exception) -> BaseException:
+    return error.orig if isinstance(error, DBAPIError) and error.orig else error
+
+
 def get_sqlstate(error: Exception) -> str:
-    driver_error = error.orig if isinstance(error, DBAPIError) else error
-    return getattr(driver_error, "sqlstate", None) or ""
+    return getattr(unwrap_database_error(error), "sqlstate", None) or ""
 
 
 def is_outage_error(error: Exception) -> bool:

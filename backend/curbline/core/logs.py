@@ -23,8 +23,8 @@ def describe_exception(error: BaseException) -> dict[str, object]:
     return {key: value for key, value in description.items() if value}
 
 
-def format_exception_info(exception_info: ExcInfo) -> dict[str, object]:
-    return describe_exception(exception_info[1])
+def format_exception_info(exc_info: ExcInfo) -> dict[str, object]:
+    return describe_exception(exc_info[1])
 
 
 def configure_logging(log_level: str) -> None:

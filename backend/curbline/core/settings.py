@@ -16,12 +16,24 @@ def require_https_or_loopback(url: HttpUrl) -> HttpUrl:
     return url
 
 
+def require_postgresql_url(url: str) -> str:
+    """The error does not quote `url`, which holds a password."""
+    try:
+        parts = urlsplit(url)
+        is_valid = parts.scheme in ("postgresql", "postgres") and parts.port != 0
+    except ValueError:
+        is_valid = False
+    if not is_valid:
+        raise ValueError("URL must have the form postgresql://user:password@host:port/database")
+    return url.strip()
+
+
 SecureUrl = Annotated[HttpUrl, AfterValidator(require_https_or_loopback)]
 LogLevel = Annotated[Literal["debug", "info", "warning", "error"], BeforeValidator(str.lower)]
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(require_postgresql_url)] = Field(repr=False)
 
 
 class ApiSettings(DatabaseSettings):

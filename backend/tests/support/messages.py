@@ -1,3 +1,6 @@
+from sqlalchemy import select
+
+from curbline.outbox.models import OutboxItem
 from tests.support.actions import get_json, parse_success
 from tests.support.builders import create_id, format_time
 
@@ -50,3 +53,9 @@ async def list_driver_messages(driver, trip, **query):
 
 async def list_dispatch_messages(dispatch_client, trip, **query):
     return (await get_json(dispatch_client, f"/dispatch/trips/{trip['id']}/messages", **query))["items"]
+
+
+async def list_message_webhooks(session_factory):
+    async with session_factory() as session:
+        payloads = await session.scalars(select(OutboxItem.payload).where(OutboxItem.kind == "webhook"))
+    return [payload["data"] for payload in payloads if payload["type"] == "message.created"]

@@ -92,3 +92,12 @@ async def open_socket(server_url, auth, headers=None):
         yield socket_client
     finally:
         await socket_client.client.disconnect()
+
+
+async def get_handshake_result(server_url, auth, headers=None):
+    """Return 'connected', or the message of the HandshakeRefusedError."""
+    try:
+        async with open_socket(server_url, auth, headers):
+            return "connected"
+    except HandshakeRefusedError as error:
+        return str(error)

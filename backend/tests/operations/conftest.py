@@ -1,0 +1,11 @@
+import socket
+
+import pytest
+
+
+@pytest.fixture
+def unreachable_database_url():
+    """Names a loopback port that this fixture binds and does not listen on."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"postgresql://curbline:database-password@127.0.0.1:{bound_socket.getsockname()[1]}/curbline"
