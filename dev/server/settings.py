@@ -13,4 +13,5 @@ def build_api_settings(database_url: str, upload_directory: Path, public_url: st
         jwt_secret=JWT_SECRET,
         public_url=HttpUrl(public_url),
         upload_directory=upload_directory,
+        log_level="warning",
     )

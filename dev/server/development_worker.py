@@ -1,0 +1,17 @@
+"""Runs the real Celery worker and beat on the development broker."""
+
+from curbline.jobs.celery_app import create_celery_app
+from curbline.jobs.settings import WorkerSettings
+from dev.server.broker import build_broker_url, reset_broker
+from dev.server.database import get_database_url
+
+if __name__ == "__main__":
+    database_url = get_database_url()
+    reset_broker(database_url)
+    settings = WorkerSettings(
+        database_url=database_url,
+        celery_broker_url=build_broker_url(database_url),
+        mail_server="127.0.0.1",
+        mail_from="dispatch@example.com",
+    )
+    create_celery_app(settings).start(["--quiet", "worker", "--beat"])

@@ -1,0 +1,43 @@
+import axios from 'axios';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+import { createDispatchClient } from '../client/dispatchClient.js';
+import { PYTHON_PATH } from '../paths.js';
+
+/**
+ * Starts the real server on a temporary database and a free port. It uses no timer, so it also works under
+ * fake timers. The server stops and drops its database when this process ends.
+ */
+export async function startTestServer({ isSeeded = false, browserOrigins = [] } = {}) {
+  const options = [...(isSeeded ? ['--seed'] : []), ...browserOrigins.map((origin) => `--origin=${origin}`)];
+  const serverProcess = spawn(PYTHON_PATH, ['-m', 'dev.server.temporary_api', ...options], {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
+  const exitPromise = once(serverProcess, 'exit');
+
+  const [firstLine] = await Promise.race([
+    once(createInterface({ input: serverProcess.stdout }), 'line'),
+    exitPromise.then(([exitCode]) => {
+      throw new Error(`The test server exited with code ${exitCode} before it was ready`);
+    }),
+  ]);
+  const description = JSON.parse(firstLine);
+
+  return {
+    ...description,
+    dispatch: createDispatchClient(description),
+
+    /** Freezes the server's clock at `time` (a Date, epoch ms or ISO text). Null restores the wall clock. */
+    async setClock(time) {
+      const now = time === null ? null : new Date(time).toISOString();
+      await axios.put(`${description.apiUrl}/test/clock`, { now });
+    },
+
+    async stop() {
+      serverProcess.stdin.end();
+      await exitPromise;
+    },
+  };
+}
