@@ -50,6 +50,12 @@ export default defineConfig([
     languageOptions: { globals: globals.nodeBuiltin },
   },
   {
+    // These rules protect Metro's inlining of environment variables, and Metro does not bundle these files.
+    files: ['{dev,tests,benchmarks}/**/*.js'],
+    ignores: ['dev/{preview,fakes}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['tests/**/*.js', '**/__tests__/**', '**/jest.setup.js'],
     languageOptions: { globals: globals.jest },
   },

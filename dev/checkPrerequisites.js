@@ -1,0 +1,3 @@
+import { checkPrerequisites } from './launcher/prerequisites.js';
+
+checkPrerequisites();
