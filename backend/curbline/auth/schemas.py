@@ -29,7 +29,7 @@ class TokenResponse(ApiModel):
     driver_id: str
 
 
-class PasswordChangeRequest(ApiModel):
+class PasswordChange(ApiModel):
     current_password: Password
     new_password: NewPassword
 

@@ -5,9 +5,11 @@ from collections.abc import Awaitable, Callable
 from threading import Lock
 
 from celery import Celery
+from structlog.contextvars import bind_contextvars
 
 from curbline.core.clock import get_utc_now
 from curbline.core.database import create_database_engine, create_session_factory
+from curbline.core.logs import configure_logging, logger
 from curbline.jobs.context import JobContext
 from curbline.jobs.mail import deliver_mail
 from curbline.jobs.offers import announce_expired_offers, offer_scheduled_trips
@@ -33,11 +35,15 @@ TASK_MESSAGE_LIFETIME_SECONDS = 60
 
 
 async def run_job(job: Job, settings: WorkerSettings) -> None:
+    bind_contextvars(job=job.__name__)
     # Each run has its own event loop, and an asyncpg connection works only on the loop that opened it.
     engine = create_database_engine(settings.database_url)
     try:
         async with asyncio.timeout(JOB_TIMEOUT_SECONDS):
             await job(JobContext(settings, get_utc_now, create_session_factory(engine)))
+    except Exception:
+        # Celery would log the exception's message, in which PostgreSQL can quote a row.
+        logger.exception("job_failed")
     finally:
         await engine.dispose()
 
@@ -59,12 +65,14 @@ def register_job(app: Celery, job: Job, interval_seconds: int, settings: WorkerS
 
 
 def create_celery_app(settings: WorkerSettings) -> Celery:
+    configure_logging(settings.log_level)
     app = Celery("curbline", broker=settings.celery_broker_url)
     app.conf.update(
         # A job occupies at most one thread, so a slow job cannot delay another. The additional thread
         # discards the messages of jobs that are already running.
         worker_pool="threads",
         worker_concurrency=len(INTERVAL_SECONDS_BY_JOB) + 1,
+        worker_redirect_stdouts=False,
         broker_connection_max_retries=None,
         task_ignore_result=True,
         # The default scheduler writes a state file, which intervals this short do not need.

@@ -1,12 +1,12 @@
 """Sends outbox items at least once and in no fixed order. No transaction is open during an attempt."""
 
 import asyncio
-import logging
 import time
 from collections.abc import Awaitable, Callable
 from uuid import UUID
 
 from curbline.core.database import open_transaction
+from curbline.core.logs import logger
 from curbline.jobs.context import JobContext
 from curbline.outbox.deliveries import DELIVERY_TIMEOUT_SECONDS, claim_due_items, record_attempts
 from curbline.outbox.models import OutboxItem, OutboxKind
@@ -17,8 +17,6 @@ POLL_INTERVAL_SECONDS = 0.25
 MAX_RUN_SECONDS = 30
 
 Sender = Callable[[OutboxItem], Awaitable[None]]
-
-logger = logging.getLogger(__name__)
 
 
 class DeliveryError(Exception):
@@ -33,7 +31,7 @@ async def attempt_delivery(item: OutboxItem, send_item: Sender) -> tuple[UUID, s
     except Exception as error:
         # A library's error message can quote the recipient or the payload.
         description = str(error) if isinstance(error, DeliveryError) else type(error).__name__
-        logger.warning("Delivery of %s '%s' failed: %s", item.kind, item.id, description)
+        logger.warning("delivery_failed", kind=item.kind, item_id=str(item.id), error=description)
         return item.id, description
     return item.id, None
 

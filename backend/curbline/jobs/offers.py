@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 from functools import partial
@@ -7,6 +6,7 @@ from sqlalchemy import Select, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import lock_row, open_transaction
+from curbline.core.logs import logger
 from curbline.drivers.models import Driver
 from curbline.jobs.context import JobContext
 from curbline.trips.models import Offer, build_status_filter
@@ -16,8 +16,6 @@ from curbline.workflows.scheduled_offers import build_due_driver_ids_statement, 
 LOCK_TIMEOUT_MS = 500
 
 DriverOperation = Callable[[AsyncSession, str, datetime], Awaitable[None]]
-
-logger = logging.getLogger(__name__)
 
 
 async def run_per_driver(
@@ -32,7 +30,7 @@ async def run_per_driver(
                 await session.execute(text(f"SET LOCAL lock_timeout = {LOCK_TIMEOUT_MS}"))
                 await operation(session, driver_id, context.clock())
         except Exception:
-            logger.exception("The transaction for driver '%s' failed", driver_id)
+            logger.exception("driver_transaction_failed", driver_id=driver_id)
 
 
 async def expire_driver_offer(session: AsyncSession, driver_id: str, now: datetime) -> None:

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field, SecretStr, ValidationInfo, field_validator
 
-from curbline.core.settings import DatabaseSettings, SecureUrl
+from curbline.core.settings import DatabaseSettings, LogLevel, SecureUrl
 
 WEBHOOK_SECRET_PREFIX = "whsec_"
 MIN_WEBHOOK_SECRET_BYTES = 24
@@ -34,6 +34,7 @@ class WorkerSettings(DatabaseSettings):
     schedule_lead_minutes: int = Field(default=45, ge=1, le=24 * 60)
     location_retention_days: int = Field(default=90, ge=1, le=36500)
     outbox_retention_days: int = Field(default=7, ge=1, le=36500)
+    log_level: LogLevel = "info"
 
     @field_validator("mail_password")
     @classmethod

@@ -13,7 +13,7 @@ from curbline.api.errors import describe_errors
 from curbline.auth.hashing import hash_password, verify_password
 from curbline.auth.passwords import authenticate_password_code, mail_password_code, set_password_hash
 from curbline.auth.rate_limit import enforce_sign_in_limit, record_sign_in_failure
-from curbline.auth.schemas import PasswordChangeRequest, PasswordResetConfirmation, PasswordResetRequest
+from curbline.auth.schemas import PasswordChange, PasswordResetConfirmation, PasswordResetRequest
 from curbline.auth.service import revoke_auth_session
 from curbline.core.database import get_row, open_transaction
 from curbline.core.errors import ApiError
@@ -40,9 +40,7 @@ async def pad_response_time() -> AsyncIterator[None]:
     status_code=204,
     responses=describe_errors({400: "incorrect-password", 429: "too-many-attempts"}),
 )
-async def change_password(
-    body: PasswordChangeRequest, driver_id: DriverId, session: Session, now: Now
-) -> None:
+async def change_password(body: PasswordChange, driver_id: DriverId, session: Session, now: Now) -> None:
     """The caller's auth session stays valid."""
     source = f"driver:{driver_id}"
     await enforce_sign_in_limit(session, driver_id, source, now)
