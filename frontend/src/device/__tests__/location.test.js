@@ -7,9 +7,6 @@ jest.mock('expo-location', () => jest.requireActual('./expoMocks.js').createLoca
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  Location.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  Location.hasServicesEnabledAsync.mockResolvedValue(true);
 });
 
 test.each([
@@ -18,25 +15,25 @@ test.each([
   [{ ios: { accuracy: 'full' } }, true],
   [{ ios: { accuracy: 'reduced' } }, false],
 ])('reports a permission granted with %j as isPrecise %s', async (details, isPrecise) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', ...details });
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'granted', ...details });
 
   expect(await getPermissionState()).toMatchObject({ isPrecise });
 });
 
 test('reports the background permission separately from the foreground one', async () => {
-  Location.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  Location.getBackgroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
 
   expect(await getPermissionState()).toMatchObject({ foreground: 'granted', background: 'denied' });
 });
 
 test('reports that location services are off', async () => {
-  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
 
   expect(await getPermissionState()).toMatchObject({ areServicesEnabled: false });
 });
 
 test('stops a registered task', async () => {
-  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(true);
 
   await stopUpdates();
 
@@ -44,7 +41,7 @@ test('stops a registered task', async () => {
 });
 
 test('skips the native stop when no task is registered', async () => {
-  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(false);
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValueOnce(false);
 
   await stopUpdates();
 
