@@ -37,11 +37,15 @@
 }
 .panel h1 {
   margin: 8px 0;
-  font-size: 20px;
+  font:
+    22px DMSans_800ExtraBold,
+    sans-serif;
 }
 .panel h2 {
   margin: 24px 0 8px;
-  font-size: 15px;
+  font:
+    15px Inter_700Bold,
+    sans-serif;
 }
 .panel p {
   margin: 0 0 16px;
