@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import NextPageButton from '../../components/history/NextPageButton.js';
 import RefreshErrorBanner from '../../components/history/RefreshErrorBanner.js';
 import ShiftRow from '../../components/history/ShiftRow.js';
 import QueryStatus from '../../components/QueryStatus.js';
@@ -57,7 +58,7 @@ export default function HistoryScreen() {
         renderItem={renderRow}
         keyExtractor={(row) => row.item.id}
         ListHeaderComponent={heading}
-        ListFooterComponent={query.hasNextPage ? <QueryStatus query={query} subject="older shifts" /> : null}
+        ListFooterComponent={<NextPageButton query={query} />}
         onEndReached={() => query.hasNextPage && query.fetchNextPage()}
         refreshing={refresh.isPending}
         onRefresh={refresh.runAction}

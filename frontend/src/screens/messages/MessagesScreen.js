@@ -52,7 +52,7 @@ export default function MessagesScreen({ navigation, route }) {
     <Banner
       tone="neutral"
       icon="lock-outline"
-      title="This trip has ended. Passenger messages are read-only."
+      title="Trip ended. This tab is read-only."
       message={draft && 'What you were typing was not sent.'}
     />
   ) : (

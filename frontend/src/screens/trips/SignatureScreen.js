@@ -40,6 +40,7 @@ export default function SignatureScreen() {
       label="Clear"
       isDisabled={!status || completion.isPending}
       onPress={() => setSignature(EMPTY_SIGNATURE)}
+      style={styles.clearButton}
     />
   );
   const footer = (
@@ -78,5 +79,6 @@ export default function SignatureScreen() {
 }
 
 const styles = StyleSheet.create({
+  clearButton: { paddingHorizontal: 6 },
   body: { flex: 1, gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
 });

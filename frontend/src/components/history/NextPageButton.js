@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/index.js';
+import ErrorBanner from '../ErrorBanner.js';
+import { Button } from '../ui/index.js';
+
+/** The end of the shift list. Scrolling loads the next page of `query`; the button retries a failed one. */
+export default function NextPageButton({ query }) {
+  if (!query.hasNextPage) return null;
+
+  return (
+    <View style={styles.footer}>
+      {query.isFetchNextPageError && <ErrorBanner errorCode={query.error.code} />}
+      <Button
+        variant="tonal"
+        label="Show older shifts"
+        isLoading={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.gap, paddingTop: SPACING.gap },
+});
