@@ -1,3 +1,6 @@
+from math import asin, cos, radians, sin, sqrt
+from typing import Protocol
+
 from sqlalchemy import ColumnElement, Double, SQLColumnExpression, func, type_coerce
 
 EARTH_RADIUS_M = 6_371_008.8
@@ -5,10 +8,26 @@ EARTH_RADIUS_M = 6_371_008.8
 Degrees = SQLColumnExpression[float | None] | float
 
 
+class Position(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lng(self) -> float: ...
+
+
+def get_distance_m(start: Position, end: Position) -> float:
+    """Return the great-circle distance by the haversine formula."""
+    latitude_term = sin(radians(end.lat - start.lat) / 2) ** 2
+    longitude_term = sin(radians(end.lng - start.lng) / 2) ** 2
+    haversine = latitude_term + cos(radians(start.lat)) * cos(radians(end.lat)) * longitude_term
+    return 2 * EARTH_RADIUS_M * asin(sqrt(min(haversine, 1.0)))
+
+
 def build_distance_m_expression(
     from_lat: Degrees, from_lng: Degrees, to_lat: Degrees, to_lng: Degrees
 ) -> ColumnElement[float]:
-    """Return the haversine formula as SQL."""
+    """Return `get_distance_m` as SQL, so that a query can sort by it."""
     from_phi, from_lambda, to_phi, to_lambda = (
         func.radians(degrees, type_=Double) for degrees in (from_lat, from_lng, to_lat, to_lng)
     )

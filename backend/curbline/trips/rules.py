@@ -100,6 +100,16 @@ def get_wait_minutes(events: Sequence[TimedEvent], ended_at: datetime | None = N
     return ceil(total_wait / timedelta(minutes=1))
 
 
+def get_riding_intervals(events: Sequence[TimedEvent], ended_at: datetime) -> list[tuple[datetime, datetime]]:
+    """Return the time with the passenger on board, without waits. `ended_at` closes an open interval."""
+    stop_times = [*(event.at for event in events[1:]), ended_at]
+    return [
+        (event.at, stop_times[index])
+        for index, event in enumerate(events)
+        if event.type != "wait_start" and get_recorded_status(events[: index + 1]) == "on_board"
+    ]
+
+
 def validate_event(
     events: Sequence[TimedEvent], event: TimedEvent, *, requires_wait: bool, no_show_wait_minutes: int
 ) -> TripStatus:

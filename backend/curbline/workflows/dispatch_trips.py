@@ -10,6 +10,7 @@ from curbline.core.database import assign_columns, get_row, insert_if_absent, lo
 from curbline.core.errors import ConflictError, IdConflictError
 from curbline.drivers.models import Driver
 from curbline.drivers.service import increment_state_version
+from curbline.locations.trip_distance import update_offer_distance
 from curbline.outbox.service import enqueue_webhook
 from curbline.trips.dispatch_schemas import TripCreate, TripUpdate
 from curbline.trips.eligibility import validate_driver_eligibility
@@ -125,6 +126,7 @@ async def revoke_offer(
 ) -> None:
     status = "expired" if offer.status == "offered" else status_if_accepted
     await end_offer(session, offer, status, now, ended_by="dispatch", reason=reason)
+    await update_offer_distance(session, offer)
 
 
 async def release_trip(

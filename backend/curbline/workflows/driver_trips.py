@@ -8,6 +8,7 @@ from curbline.core.database import get_row, lock_row
 from curbline.core.errors import ConflictError
 from curbline.drivers.models import Driver, Vehicle
 from curbline.drivers.service import lock_active_driver
+from curbline.locations.trip_distance import update_offer_distance
 from curbline.trips.events import append_event, is_event_stored
 from curbline.trips.models import Offer, Trip
 from curbline.trips.offers import end_offer, get_driver_offer, get_offer_status, publish_offer_change
@@ -87,3 +88,4 @@ async def record_trip_event(
         await end_offer(
             session, offer, next_status, now, ended_by="driver", reason=request.reason, ended_at=request.at
         )
+    await update_offer_distance(session, offer)

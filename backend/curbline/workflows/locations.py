@@ -4,9 +4,22 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.service import Account
+from curbline.core.database import get_row
+from curbline.drivers.models import Driver
 from curbline.locations.plausibility import find_rejection_code
 from curbline.locations.schemas import Fix, LocationBatchResponse, RejectedFix
 from curbline.locations.service import store_fixes
+from curbline.locations.trip_distance import update_offer_distance
+from curbline.trips.models import Offer
+from curbline.trips.offers import publish_offer_change
+
+
+async def apply_late_fixes(session: AsyncSession, offer_id: str, now: datetime) -> None:
+    offer = await get_row(session, Offer, offer_id)
+    previous_distance_m = offer.distance_m
+    await update_offer_distance(session, offer)
+    if offer.distance_m != previous_distance_m:
+        await publish_offer_change(session, offer, "trip.updated", now)
 
 
 async def record_location_batch(
@@ -22,9 +35,14 @@ async def record_location_batch(
             plausible_fixes.append(fix)
     result = await store_fixes(session, account.driver_id, plausible_fixes, now)
     rejected_fixes += result.rejected_fixes
+
+    state_version = account.state_version
+    for offer_id in result.ended_offer_ids:
+        await apply_late_fixes(session, offer_id, now)
+        state_version = (await get_row(session, Driver, account.driver_id)).state_version
     return LocationBatchResponse(
         accepted_count=len(fixes) - len(rejected_fixes),
         rejected_fixes=rejected_fixes,
-        state_version=account.state_version,
+        state_version=state_version,
         server_time=now,
     )

@@ -3,7 +3,7 @@
 from math import cos, degrees, radians
 
 from curbline.locations.geometry import EARTH_RADIUS_M
-from tests.support.actions import get_json, parse_success, post_json
+from tests.support.actions import get_json, parse_success, post_json, record_event
 from tests.support.builders import PICKUP, create_id, format_time
 
 
@@ -47,3 +47,16 @@ async def list_stored_fixes(dispatch_client, shift):
 
 async def get_dispatch_driver(dispatch_client, driver):
     return await get_json(dispatch_client, f"/dispatch/drivers/{driver.id}")
+
+
+def build_trip_fixes(trip, start_seconds, stop_seconds):
+    """Return a fix every 10 s, both times included, of a drive north at 10 m/s."""
+    return [
+        build_fix({"id": trip["shiftId"]}, seconds, north_m=10 * seconds, tripId=trip["id"])
+        for seconds in range(start_seconds, stop_seconds + 1, 10)
+    ]
+
+
+async def record_events(driver, trip, **seconds_by_event_type):
+    for event_type, seconds in seconds_by_event_type.items():
+        await record_event(driver, trip, event_type, at=format_time(seconds=seconds))

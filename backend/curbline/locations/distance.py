@@ -1,0 +1,97 @@
+"""The distance driven along a sequence of fixes, without GPS jumps and without drift while standing."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from itertools import pairwise
+from typing import NamedTuple
+
+from curbline.locations.geometry import get_distance_m
+from curbline.locations.plausibility import MAX_SPEED_MPS
+
+# On a trip the app records a fix every 15 s or 50 m. A longer gap is an outage, with unknown speeds.
+MAX_SAMPLING_GAP_SECONDS = 30
+# A right-angle turn has a ratio of 1.41.
+MAX_DETOUR_RATIO = 1.5
+
+# A standing receiver reports a small speed, and a larger one when its accuracy is poor.
+MAX_DRIFT_SPEED_MPS = 2
+DRIFT_SPEED_MPS_PER_ACCURACY_M = 0.1
+# A single speed can be noise too, so the position must confirm it.
+MIN_MOVING_STEP_M = 30
+# accuracy_m is a 68% confidence radius, which an hour of fixes exceeds many times.
+DRIFT_RADIUS_PER_ACCURACY = 3
+MIN_DRIFT_RADIUS_M = 50
+
+
+class TrackPoint(NamedTuple):
+    at: datetime
+    lat: float
+    lng: float
+    accuracy_m: float
+    speed_mps: float | None
+
+
+def get_gap_seconds(first: TrackPoint, second: TrackPoint) -> float:
+    return abs((second.at - first.at).total_seconds())
+
+
+def is_interior_jump(previous: TrackPoint, point: TrackPoint, following: TrackPoint) -> bool:
+    """Return whether neither the neighbors' positions nor their speeds explain a detour through `point`."""
+    speed_mps = max(previous.speed_mps or 0, following.speed_mps or 0)
+    if min(get_gap_seconds(previous, point), get_gap_seconds(point, following)) > MAX_SAMPLING_GAP_SECONDS:
+        speed_mps = MAX_SPEED_MPS
+    expected_m = max(get_distance_m(previous, following), speed_mps * get_gap_seconds(previous, following))
+    return get_distance_m(previous, point) + get_distance_m(point, following) > MAX_DETOUR_RATIO * expected_m
+
+
+def is_endpoint_jump(point: TrackPoint, neighbor: TrackPoint, next_neighbor: TrackPoint) -> bool:
+    """Return whether the speed at `neighbor` cannot explain the step to the first or last `point`."""
+    derived_speed_mps = get_distance_m(neighbor, next_neighbor) / get_gap_seconds(neighbor, next_neighbor)
+    speed_mps = max(neighbor.speed_mps or 0, derived_speed_mps)
+    if get_gap_seconds(point, neighbor) > MAX_SAMPLING_GAP_SECONDS:
+        speed_mps = MAX_SPEED_MPS
+    expected_m = max(MIN_DRIFT_RADIUS_M, speed_mps * get_gap_seconds(point, neighbor))
+    return get_distance_m(point, neighbor) > MAX_DETOUR_RATIO * expected_m
+
+
+def remove_jumps(points: Sequence[TrackPoint]) -> list[TrackPoint]:
+    interior_jumps = {
+        point
+        for previous, point, following in zip(points, points[1:], points[2:], strict=False)
+        if is_interior_jump(previous, point, following)
+    }
+    track = [point for point in points if point not in interior_jumps]
+    if len(track) >= 3 and is_endpoint_jump(track[0], track[1], track[2]):
+        del track[0]
+    if len(track) >= 3 and is_endpoint_jump(track[-1], track[-2], track[-3]):
+        del track[-1]
+    return track
+
+
+def is_moving(point: TrackPoint) -> bool:
+    drift_speed_mps = max(MAX_DRIFT_SPEED_MPS, DRIFT_SPEED_MPS_PER_ACCURACY_M * point.accuracy_m)
+    return point.speed_mps is not None and point.speed_mps > drift_speed_mps
+
+
+def get_drift_radius_m(anchor: TrackPoint, point: TrackPoint) -> float:
+    return max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * (anchor.accuracy_m + point.accuracy_m))
+
+
+def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:
+    """Sum the steps between `points`, whose times increase, wherever the vehicle has moved.
+
+    Each step starts at the anchor, the last point that counted. Driving that is too slow to tell
+    from drift by its speed therefore still counts, once it leaves the anchor's drift radius.
+    """
+    track = remove_jumps(points)
+    if not track:
+        return 0
+    total_m = 0.0
+    anchor = track[0]
+    for previous, point in pairwise(track):
+        step_m = get_distance_m(anchor, point)
+        has_speed = is_moving(previous) or is_moving(point)
+        if step_m > (MIN_MOVING_STEP_M if has_speed else get_drift_radius_m(anchor, point)):
+            total_m += step_m
+            anchor = point
+    return total_m
