@@ -1,6 +1,6 @@
 """A trip as dispatch sees and changes it."""
 
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -18,6 +18,7 @@ DEFAULT_NO_SHOW_WAIT_MINUTES = 10
 DEFAULT_OFFER_TIMEOUT_SECONDS = 60
 
 Notes = Annotated[Text, StringConstraints(max_length=2000)]
+CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
 NoShowWaitMinutes = Annotated[int, Field(ge=0, le=240)]
 
 
@@ -75,6 +76,11 @@ class TripQuery(PageQuery):
     needs_review: bool | None = None
     pickup_from: Timestamp | None = None
     pickup_before: Timestamp | None = None
+
+
+class TripLogQuery(ApiModel):
+    start_date: CalendarDate
+    end_date: CalendarDate
 
 
 class OfferCreate(DispatchRequest):

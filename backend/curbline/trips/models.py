@@ -115,6 +115,19 @@ class Offer(Base):
     events: Mapped[list[TripEvent]] = relationship(lazy="selectin", order_by=TripEvent.sequence_number)
 
 
+class Signature(Base):
+    """An uploaded signature image. Its file is on disk before this row is committed."""
+
+    __tablename__ = "signatures"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    offer_id: Mapped[str] = mapped_column(ForeignKey("offers.id"), index=True)
+    # The SHA-256 of the image, which also names its file.
+    image_digest: Mapped[str]
+    received_at: Mapped[datetime]
+
+
 def build_status_filter(statuses: Iterable[TripStatus]) -> ColumnElement[bool]:
     """Inline `statuses`: a prepared statement cannot match bound values to a partial index."""
     return Offer.status.in_([literal_column(f"'{status}'") for status in statuses])

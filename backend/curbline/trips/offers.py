@@ -1,16 +1,19 @@
 """Offer rows. Every function that changes one requires its driver's row lock."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import raiseload
 
 from curbline.core.errors import NotFoundError
 from curbline.drivers.service import increment_state_version
 from curbline.outbox.notifications import notify_driver
 from curbline.outbox.service import enqueue_webhook
 from curbline.trips.models import CURRENT_STATUSES, OPEN_STATUSES, Actor, Offer, build_status_filter
-from curbline.trips.rules import TripStatus
+from curbline.trips.rules import FINISHED_STATUSES, TripStatus, get_recorded_status
 
 WEBHOOK_TYPE_BY_END_STATUS = {"declined": "offer.declined", "expired": "offer.expired"}
 
@@ -52,6 +55,35 @@ async def get_driver_offer(
     if offer is None:
         raise NotFoundError("Trip", trip_id)
     return offer
+
+
+async def load_offers_by_trip_id(
+    session: AsyncSession, trip_ids: Sequence[str]
+) -> defaultdict[str, list[Offer]]:
+    """Return each trip's offers, oldest first, without loading Offer.trip."""
+    offers = await session.scalars(
+        select(Offer)
+        .where(Offer.trip_id.in_(trip_ids))
+        .order_by(Offer.sequence_number)
+        .options(raiseload(Offer.trip))
+    )
+    offers_by_trip_id = defaultdict(list)
+    for offer in offers:
+        offers_by_trip_id[offer.trip_id].append(offer)
+    return offers_by_trip_id
+
+
+def get_billing_priority(offer: Offer) -> tuple[bool, bool, int]:
+    has_finished_trip = offer.ended_by == "driver" and offer.status in FINISHED_STATUSES
+    # A driver out of coverage can complete a trip that dispatch has cancelled or taken back.
+    has_recorded_completion = get_recorded_status(offer.events) == "completed"
+    return has_finished_trip, has_recorded_completion, offer.sequence_number
+
+
+def find_billable_offer(offers: Sequence[Offer]) -> Offer | None:
+    """Return the one of a trip's `offers` whose recorded work the trip log shows."""
+    accepted_offers = [offer for offer in offers if offer.accepted_at is not None]
+    return max(accepted_offers, key=get_billing_priority, default=None)
 
 
 async def publish_offer_change(session: AsyncSession, offer: Offer, webhook_type: str, now: datetime) -> None:

@@ -1,18 +1,17 @@
 """Trips as dispatch reads them: with every offer, and the pickup ETA."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import raiseload
 
 from curbline.locations.geometry import build_distance_m_expression
 from curbline.locations.models import TrackingState
 from curbline.locations.tracking import TRACKING_TIMEOUT
 from curbline.trips.dispatch_schemas import DispatchTripResponse
 from curbline.trips.models import Offer, Trip, build_status_filter
+from curbline.trips.offers import load_offers_by_trip_id
 from curbline.trips.responses import build_dispatch_trip_response
 
 # An assumed 30 km/h along the straight line, which allows for roads being longer than it.
@@ -42,15 +41,7 @@ async def load_dispatch_trips(
     session: AsyncSession, trips: Sequence[Trip], now: datetime
 ) -> list[DispatchTripResponse]:
     trip_ids = [trip.id for trip in trips]
-    offers = await session.scalars(
-        select(Offer)
-        .where(Offer.trip_id.in_(trip_ids))
-        .order_by(Offer.sequence_number)
-        .options(raiseload(Offer.trip))
-    )
-    offers_by_trip_id = defaultdict(list)
-    for offer in offers:
-        offers_by_trip_id[offer.trip_id].append(offer)
+    offers_by_trip_id = await load_offers_by_trip_id(session, trip_ids)
     pickup_times = await estimate_pickup_times(session, trip_ids, now)
     return [
         build_dispatch_trip_response(trip, offers_by_trip_id[trip.id], pickup_times.get(trip.id), now)
