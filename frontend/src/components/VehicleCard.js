@@ -19,7 +19,7 @@ export default function VehicleCard({ vehicle }) {
           <AppText variant="mono">{vehicle.plate}</AppText>
         </View>
         <AppText variant="caption" color="onSurfaceVariant">
-          {vehicle.wheelchair ? `Wheelchair accessible · ${seatsText}` : seatsText}
+          {vehicle.wheelchair ? `${seatsText} · Wheelchair accessible` : seatsText}
         </AppText>
       </View>
     </Card>

@@ -1,5 +1,7 @@
 const ERROR_TEXTS = {
   'account-inactive': 'Your account is inactive. Contact dispatch.',
+  'ack-timeout': 'Dispatch did not confirm this message. Try again.',
+  'file-missing': 'The signature is no longer on this phone. Tell dispatch.',
   'id-conflict': 'Dispatch already has a different record of this. Call dispatch.',
   'incorrect-password': 'That is not your current password.',
   'invalid-code': 'That code is wrong or has expired. Check it, or send a new one.',
@@ -20,6 +22,8 @@ const ERROR_TEXTS = {
   'thread-read-only': 'This trip has ended, so the passenger can no longer be messaged.',
   'too-many-attempts': 'Too many attempts. Wait 15 minutes and try again.',
   'trip-in-progress': 'Finish or hand back the current trip first.',
+  'unknown-shift': 'Dispatch has no record of this shift. Retry “Shift started” first.',
+  unreadable: 'This phone can no longer read this update. Ask dispatch to check your trips.',
   'validation-failed': 'Dispatch’s system could not accept these details.',
 };
 

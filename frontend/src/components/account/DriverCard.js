@@ -33,6 +33,7 @@ export default function DriverCard({ driver }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  name: { flex: 1 },
+  // A long name moves below the avatar, where it has the card's whole width.
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.gap },
+  name: { maxWidth: '100%' },
 });

@@ -24,7 +24,7 @@ export default function SettingsCard() {
         hasDivider
         icon="map-marker-outline"
         title="Permissions"
-        value={blocker ? 'Need attention' : 'All allowed'}
+        value={blocker ? 'Action needed' : 'All allowed'}
         onPress={() => navigation.navigate(ROUTES.PERMISSIONS)}
       />
       <ListRow

@@ -28,7 +28,7 @@ export default function ShiftCard() {
       )}
       {canTakeOverShift && (
         <AppText color="onSurfaceVariant">
-          Your shift is still open. Go online to continue it on this phone.
+          Your shift is open, but this phone is not sharing your location.
         </AppText>
       )}
       <ShiftControls shift={shift} activeTrip={activeTrip} canTakeOverShift={canTakeOverShift} />

@@ -49,15 +49,16 @@ export default function ShiftControls({ shift, activeTrip, canTakeOverShift }) {
 
   return (
     <>
-      {(!shift || canTakeOverShift) && (
-        <Button size="large" label="GO ONLINE" onPress={permissionCheck.runAction} {...buttonProps} />
-      )}
-      {shift && <Button variant="danger" label="GO OFFLINE" onPress={handleGoOffline} {...buttonProps} />}
+      {/* Below the buttons, the error could be outside a small screen. */}
       <ErrorBanner
         errorCode={
           isBlockedByTrip ? 'trip-in-progress' : (shiftChange.errorCode ?? permissionCheck.errorCode)
         }
       />
+      {(!shift || canTakeOverShift) && (
+        <Button size="large" label="GO ONLINE" onPress={permissionCheck.runAction} {...buttonProps} />
+      )}
+      {shift && <Button variant="danger" label="GO OFFLINE" onPress={handleGoOffline} {...buttonProps} />}
     </>
   );
 }

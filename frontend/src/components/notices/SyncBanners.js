@@ -19,7 +19,7 @@ export default function SyncBanners() {
         <Banner
           icon="content-save-alert-outline"
           title="This phone cannot save updates"
-          message="Free up storage space, and call dispatch if this stays."
+          message="Free up storage space. If that does not help, call dispatch."
         />
       )}
       {failedCount > 0 && !isUpdatesScreen && (

@@ -10,7 +10,7 @@ const MAX_LABEL_FONT_SCALE = 1.6;
 
 const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
-  tonal: TONES.primary,
+  tonal: { ...TONES.primary, border: 'primaryOutline' },
   danger: TONES.error,
   dangerFilled: { foreground: 'onError', background: 'error' },
   text: { foreground: 'primary' },
@@ -43,7 +43,7 @@ export default function Button({
   ...touchableProps
 }) {
   const { colors } = useAppTheme();
-  const { foreground, background } = getColorNames(variant, isDisabled);
+  const { foreground, background, border } = getColorNames(variant, isDisabled);
   const { minHeight, textVariant, iconSize } = BUTTON_SIZES[size];
   const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
 
@@ -54,7 +54,12 @@ export default function Button({
       accessibilityLabel={caption ? `${label}, ${caption}` : label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.button, { minHeight, backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { minHeight, backgroundColor: colors[background] },
+        border && { borderWidth: 1, borderColor: colors[border] },
+        style,
+      ]}
       {...touchableProps}
     >
       <>

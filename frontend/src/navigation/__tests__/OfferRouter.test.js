@@ -11,6 +11,16 @@ test('opens an offer that arrived before the screen was mounted', async () => {
   expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
 });
 
+test('opens an offer that is waiting at sign-in', async () => {
+  const harness = await startWithOffer();
+  await harness.signOut();
+  await renderApp(harness);
+
+  await runStep(harness.signIn);
+
+  expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
+});
+
 test('opens one sheet for an offer that arrives by socket, push and refetch', async () => {
   const harness = await renderApp(await startOnShift());
 

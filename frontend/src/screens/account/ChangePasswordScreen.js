@@ -29,11 +29,15 @@ export default function ChangePasswordScreen({ navigation }) {
     );
   }
 
+  const footer = (
+    <>
+      <ErrorBanner errorCode={passwordChange.errorCode} />
+      <Button label="Save password" isLoading={passwordChange.isPending} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen
-      title="Change password"
-      footer={<Button label="Save password" isLoading={passwordChange.isPending} onPress={submitForm} />}
-    >
+    <Screen title="Change password" footer={footer}>
       <TextField
         isPassword
         control={control}
@@ -46,7 +50,6 @@ export default function ChangePasswordScreen({ navigation }) {
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <NewPasswordField control={control} onSubmitEditing={submitForm} />
-      <ErrorBanner errorCode={passwordChange.errorCode} />
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </Screen>
   );

@@ -24,24 +24,25 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   });
   const submitForm = handleSubmit(codeRequest.runAction);
 
+  const footer = (
+    <>
+      <AuthErrorBanner errorCode={codeRequest.errorCode} />
+      <Button
+        label="Send code"
+        isDisabled={isOffline}
+        isLoading={codeRequest.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      title="Forgot password"
-      footer={
-        <Button
-          label="Send code"
-          isDisabled={isOffline}
-          isLoading={codeRequest.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+    <Screen title="Forgot password" footer={footer}>
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         We will e-mail you a code for setting a new password. If your account has no e-mail address, ask
         dispatch for a new password.
       </AppText>
       <UsernameField control={control} returnKeyType="send" onSubmitEditing={submitForm} />
-      <AuthErrorBanner errorCode={codeRequest.errorCode} />
       <Button
         variant="text"
         size="small"

@@ -48,18 +48,20 @@ export default function ResetPasswordScreen({ navigation, route }) {
     );
   }
 
+  const footer = (
+    <>
+      <AuthErrorBanner errorCode={passwordReset.errorCode ?? codeRequest.errorCode} />
+      <Button
+        label="Set password"
+        isDisabled={isOffline}
+        isLoading={passwordReset.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      title="Set a password"
-      footer={
-        <Button
-          label="Set password"
-          isDisabled={isOffline}
-          isLoading={passwordReset.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+    <Screen title="Set a password" footer={footer}>
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         Enter the code that we e-mailed for <AppText variant="row">{username}</AppText>. It works for 15
         minutes.
@@ -76,7 +78,6 @@ export default function ResetPasswordScreen({ navigation, route }) {
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <NewPasswordField control={control} onSubmitEditing={submitForm} />
-      <AuthErrorBanner errorCode={passwordReset.errorCode ?? codeRequest.errorCode} />
       {codeRequest.isSuccess && <Banner tone="success" title="New code requested. Check your e-mail." />}
       <Button
         variant="text"

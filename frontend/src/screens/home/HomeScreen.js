@@ -37,7 +37,7 @@ export default function HomeScreen() {
           <EmptyState icon="sign-direction" title="No trips assigned. Stay online to receive trips." />
         </Card>
       )}
-      {!shift && <VehicleCard vehicle={driver.vehicle} />}
+      <VehicleCard vehicle={driver.vehicle} />
     </TabScreen>
   );
 }
