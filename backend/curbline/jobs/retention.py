@@ -1,9 +1,10 @@
 """Deletes what is no longer needed. Shifts, trips, trip fixes and failed webhooks are never deleted."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, delete, exists, func, or_, select
+from sqlalchemy import Select, and_, any_, delete, exists, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from curbline.auth.models import AuthSession, PasswordCode, SignInFailure
@@ -23,10 +24,10 @@ AUTH_SESSION_GRACE_PERIOD = timedelta(days=1)
 
 
 async def delete_in_batches(
-    context: JobContext, id_column: InstrumentedAttribute[Any], *conditions: ColumnElement[bool]
+    context: JobContext, id_column: InstrumentedAttribute[Any], ids: Select[Any]
 ) -> None:
     """Commit after each batch. Rows beyond MAX_BATCH_COUNT batches are left for the next run."""
-    batch_ids = select(id_column).where(*conditions).limit(BATCH_SIZE).with_for_update(skip_locked=True)
+    batch_ids = ids.limit(BATCH_SIZE).with_for_update(skip_locked=True)
     # ARRAY evaluates the subquery once. With IN, PostgreSQL can join it to a scan of the whole table.
     is_in_batch = id_column == any_(func.array(batch_ids.scalar_subquery()))
     statement = delete(id_column.class_).where(is_in_batch).returning(id_column)
@@ -37,30 +38,40 @@ async def delete_in_batches(
             return
 
 
+def select_expired_auth_session_ids(cutoff: datetime) -> Select[UUID]:
+    has_recent_shift = exists().where(
+        Shift.driver_id == AuthSession.driver_id, or_(Shift.ended_at.is_(None), Shift.ended_at > cutoff)
+    )
+    return select(AuthSession.id).where(AuthSession.expires_at < cutoff, ~has_recent_shift)
+
+
+def select_expired_outbox_item_ids(cutoff: datetime) -> Select[UUID]:
+    is_abandoned_mail = and_(OutboxItem.status == "failed", OutboxItem.kind == "mail")
+    return select(OutboxItem.id).where(
+        OutboxItem.created_at < cutoff, or_(OutboxItem.status == "delivered", is_abandoned_mail)
+    )
+
+
+def select_expired_fix_ids(cutoff: datetime) -> Select[UUID]:
+    # The planner does not know that nearly all old fixes belong to trips. Without the ordering it
+    # can expect early matches and scan the table instead of ix_location_fixes_outside_trips.
+    return (
+        select(LocationFix.id)
+        .where(LocationFix.at < cutoff, LocationFix.trip_id.is_(None))
+        .order_by(LocationFix.at)
+    )
+
+
 async def delete_expired_rows(context: JobContext) -> None:
     now = context.clock()
-    await delete_in_batches(context, SignInFailure.id, SignInFailure.failed_at < now - FAILURE_WINDOW)
-    await delete_in_batches(context, PasswordCode.id, PasswordCode.created_at < now - CODE_LIMIT_WINDOW)
+    outbox_cutoff = now - timedelta(days=context.settings.outbox_retention_days)
+    location_cutoff = now - timedelta(days=context.settings.location_retention_days)
+    failure_ids = select(SignInFailure.id).where(SignInFailure.failed_at < now - FAILURE_WINDOW)
+    code_ids = select(PasswordCode.id).where(PasswordCode.created_at < now - CODE_LIMIT_WINDOW)
+    auth_session_ids = select_expired_auth_session_ids(now - AUTH_SESSION_GRACE_PERIOD)
 
-    auth_session_cutoff = now - AUTH_SESSION_GRACE_PERIOD
-    has_recent_shift = exists().where(
-        Shift.driver_id == AuthSession.driver_id,
-        or_(Shift.ended_at.is_(None), Shift.ended_at > auth_session_cutoff),
-    )
-    await delete_in_batches(
-        context, AuthSession.id, AuthSession.expires_at < auth_session_cutoff, ~has_recent_shift
-    )
-
-    is_abandoned_mail = and_(OutboxItem.status == "failed", OutboxItem.kind == "mail")
-    await delete_in_batches(
-        context,
-        OutboxItem.id,
-        OutboxItem.created_at < now - timedelta(days=context.settings.outbox_retention_days),
-        or_(OutboxItem.status == "delivered", is_abandoned_mail),
-    )
-    await delete_in_batches(
-        context,
-        LocationFix.id,
-        LocationFix.at < now - timedelta(days=context.settings.location_retention_days),
-        LocationFix.trip_id.is_(None),
-    )
+    await delete_in_batches(context, SignInFailure.id, failure_ids)
+    await delete_in_batches(context, PasswordCode.id, code_ids)
+    await delete_in_batches(context, AuthSession.id, auth_session_ids)
+    await delete_in_batches(context, OutboxItem.id, select_expired_outbox_item_ids(outbox_cutoff))
+    await delete_in_batches(context, LocationFix.id, select_expired_fix_ids(location_cutoff))
