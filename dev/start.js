@@ -51,7 +51,7 @@ const { result } = concurrently(
 
 async function printSummaryWhenReady() {
   await Promise.all(Object.values(portsByVariable).map(waitForPort));
-  await buildPreviewBundle(previewUrl);
+  await Promise.all([buildPreviewBundle(previewUrl), fetch(`${apiUrl}/health`)]);
   printSummary({ previewUrl, dispatchUrl, metroUrl, phoneApiUrl });
 }
 

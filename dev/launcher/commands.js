@@ -56,7 +56,7 @@ export function buildMetroCommand({ phoneHost, port, apiUrl }) {
 
   return {
     name: 'metro',
-    command: `npx expo start frontend --dev-client --host ${hostType} --port ${port}`,
+    command: `expo start frontend --dev-client --host ${hostType} --port ${port}`,
     env: { ...EXPO_ENV, API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost },
   };
 }
@@ -64,7 +64,7 @@ export function buildMetroCommand({ phoneHost, port, apiUrl }) {
 export function buildPreviewCommand({ port, apiUrl }) {
   return {
     name: 'preview',
-    command: `npx expo start dev/preview --web --host localhost --port ${port}`,
+    command: `expo start dev/preview --web --host localhost --port ${port}`,
     env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: apiUrl },
   };
 }

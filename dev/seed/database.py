@@ -2,10 +2,13 @@
 
 from fastapi import FastAPI
 from httpx import ASGITransport
+from sqlalchemy import delete
 
 from curbline.core.clock import get_utc_now
+from curbline.core.database import open_transaction
 from curbline.core.settings import ApiSettings
 from curbline.main import create_app
+from curbline.outbox.models import OutboxItem
 from dev.client.api_client import ApiClient, create_dispatch_client, fetch_time_zones
 from dev.seed.fleet import FLEET, seed_fleet
 from dev.seed.history import seed_history
@@ -41,6 +44,12 @@ async def seed_histories(app: FastAPI, dispatch: ApiClient, clock: FakeClock) ->
         await seed_history(driver, get_utc_now().astimezone(time_zones[account["regionCode"]]))
 
 
+async def clear_outbox(app: FastAPI) -> None:
+    """Otherwise the worker would deliver the history's webhooks, and the console would answer them."""
+    async with open_transaction(app.state.context.session_factory) as session:
+        await session.execute(delete(OutboxItem))
+
+
 async def seed_schedules(dispatch: ApiClient) -> None:
     time_zones = await fetch_time_zones(dispatch)
     for account in await dispatch.list_items("/drivers", status="active"):
@@ -59,5 +68,6 @@ async def seed_database(settings: ApiSettings) -> None:
         if not await dispatch.list_items("/drivers"):
             await seed_fleet(dispatch)
             await seed_histories(app, dispatch, clock)
+            await clear_outbox(app)
         clock.now = get_utc_now()
         await seed_schedules(dispatch)
