@@ -5,7 +5,8 @@ from uuid import uuid4
 from sqlalchemy import ColumnElement, Select, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.shifts.models import Shift
+from curbline.locations.models import TrackingState
+from curbline.locations.tracking import build_tracking_status_expression
 from curbline.trips.dispatch_schemas import OfferCreate
 from curbline.trips.eligibility import IneligibleDriverError
 from curbline.trips.models import OPEN_STATUSES, Offer, Trip, build_status_filter
@@ -19,15 +20,24 @@ def build_due_filter(now: datetime, lead_time: timedelta) -> ColumnElement[bool]
 
 
 def build_due_driver_ids_statement(now: datetime, lead_time: timedelta) -> Select[str]:
-    """Select the available drivers with a scheduled pickup within `lead_time`, earliest pickup first."""
+    """Select the available drivers with a scheduled pickup within `lead_time`, earliest pickup first.
+
+    A trip is offered once, so the offer waits while the driver's phone is out of contact.
+    """
     has_open_offer = exists().where(
-        Offer.driver_id == Shift.driver_id, build_status_filter(OPEN_STATUSES), build_unexpired_filter(now)
+        Offer.driver_id == TrackingState.driver_id,
+        build_status_filter(OPEN_STATUSES),
+        build_unexpired_filter(now),
     )
     return (
-        select(Shift.driver_id)
-        .join(Trip, Trip.scheduled_driver_id == Shift.driver_id)
-        .where(Shift.ended_at.is_(None), build_due_filter(now, lead_time), ~has_open_offer)
-        .group_by(Shift.driver_id)
+        select(TrackingState.driver_id)
+        .join(Trip, Trip.scheduled_driver_id == TrackingState.driver_id)
+        .where(
+            build_tracking_status_expression(now) != "stale",
+            build_due_filter(now, lead_time),
+            ~has_open_offer,
+        )
+        .group_by(TrackingState.driver_id)
         .order_by(func.min(Trip.scheduled_pickup_at))
     )
 

@@ -15,6 +15,7 @@ from tests.support.actions import (
     post_json,
 )
 from tests.support.builders import build_decline, format_time
+from tests.support.locations import send_heartbeat
 
 
 async def schedule_trip(dispatch_client, driver, pickup_minutes=30, **fields):
@@ -82,6 +83,17 @@ async def test_driver_with_open_offer_gets_no_second_offer(dispatch_client, offe
 async def test_offer_waits_for_end_of_active_trip(driver, active_trip, due_trip, job_context):
     await offer_scheduled_trips(job_context)
     await complete_trip(driver, active_trip)
+
+    await offer_scheduled_trips(job_context)
+
+    assert await get_offered_trip_id(driver) == due_trip["id"]
+
+
+async def test_offer_waits_until_phone_is_in_contact(driver, shift, due_trip, job_context, clock):
+    clock.advance_time(minutes=3)
+    await offer_scheduled_trips(job_context)
+    clock.advance_time(minutes=3)
+    await send_heartbeat(driver)
 
     await offer_scheduled_trips(job_context)
 
