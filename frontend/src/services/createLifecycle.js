@@ -23,6 +23,7 @@ export function createLifecycle({
   syncCycle,
 }) {
   const serverShiftId = createDerivedStore([serverState.document], ({ shift }) => shift?.id);
+  const unrecordedSamples = [];
   let isLoaded = false;
   let cleanupFunctions = null;
 
@@ -38,6 +39,7 @@ export function createLifecycle({
     await queueRetention.deleteExpiredQueues().catch(logUnexpectedError);
     await auth.restoreSession();
     isLoaded = true;
+    if (auth.isSignedIn()) serverState.requestRefresh();
     notifier.watchState();
     await tracking.resumeTracking();
   });
@@ -69,7 +71,7 @@ export function createLifecycle({
   }
 
   function handleAuthChange() {
-    if (auth.isSignedIn()) syncCycle.syncNow();
+    if (auth.isSignedIn()) syncCycle.sendNow();
     else realtime.disconnect();
   }
 
@@ -81,11 +83,17 @@ export function createLifecycle({
   }
 
   /** The upload is awaited because Android destroys a runtime without a screen soon after this returns. */
-  async function handleLocationSamples(samples) {
+  const recordDelivery = createHandler(async (samples) => {
     // The task reports an error, such as a revoked permission, as a delivery without samples.
     if (samples.length === 0) await permissions.refreshPermissions();
-    await tracking.recordSamples(samples);
+    await tracking.recordSamples(unrecordedSamples.splice(0));
     await syncCycle.runSyncCycle();
+  });
+
+  /** When the stored state cannot be read, `samples` wait for the next delivery. */
+  function handleLocationSamples(samples) {
+    unrecordedSamples.push(...samples);
+    return recordDelivery(samples);
   }
 
   function addListeners() {
@@ -126,7 +134,7 @@ export function createLifecycle({
   return {
     start,
     stop,
-    handleLocationSamples: createHandler(handleLocationSamples),
+    handleLocationSamples,
     runSyncCycle: createHandler(syncCycle.runSyncCycle),
   };
 }

@@ -50,7 +50,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
   const connectivity = createConnectivity({ clock });
   const httpClient = createHttpClient({ apiUrl, httpAdapter, clock, connectivity });
   const sessionClient = createSessionClient({ httpClient, tokenStore, onSessionRevoked });
-  const realtime = createRealtimeConnection({ apiUrl, createSocket, clock, sessionClient });
+  const realtime = createRealtimeConnection({ apiUrl, createSocket, clock, connectivity, sessionClient });
 
   // State and queues
   const serverState = createServerState({ storage, clock, sessionClient });

@@ -79,3 +79,8 @@ export function wasTripActiveAt(trip, atMs) {
   const [acceptedEvent] = trip.events;
   return atMs >= Date.parse(acceptedEvent.at) && (trip.endedAt === null || atMs <= Date.parse(trip.endedAt));
 }
+
+/** Returns the event that has the effect of `decline` on an offer that is already accepted. */
+export function buildHandBackEvent(decline) {
+  return { ...decline, type: 'unassigned', lat: null, lng: null };
+}

@@ -46,7 +46,8 @@ export function createAuthService({
 
   async function restoreSession() {
     const { driverId = null, signOutReason = null } = (await storage.readValue(STORAGE_KEYS.auth)) ?? {};
-    if (driverId === null || (await areTokensMissing(driverId))) {
+    // A sign-out that met storage errors may have removed only the tokens or only the session's data.
+    if (driverId === null || (await areTokensMissing(driverId)) || !(await sessionData.isStored())) {
       lastSignOut = clearSession(driverId === null ? signOutReason : 'expired');
       await lastSignOut;
       return;

@@ -72,6 +72,19 @@ export function createSessionClient({ httpClient, tokenStore, onSessionRevoked }
     return sendWithToken(session, (await readTokens(session)).accessToken, config);
   }
 
+  /** Revokes the auth session on the server. It outlives the closed session, so it stores no tokens. */
+  async function revokeSession() {
+    const tokens = await tokenStore.readTokens();
+    if (!tokens) return;
+    try {
+      await postLogout(createTokenClient(tokens.accessToken));
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      const { accessToken } = await postRefresh(httpClient, tokens.refreshToken);
+      await postLogout(createTokenClient(accessToken));
+    }
+  }
+
   return {
     sendRequest,
     getAccessToken: async () => (await readTokens(currentSession)).accessToken,
@@ -84,10 +97,6 @@ export function createSessionClient({ httpClient, tokenStore, onSessionRevoked }
       };
     },
     closeSession: () => currentSession?.abortController.abort(),
-    /** Revokes the auth session on the server. Closing the session does not abort this request. */
-    async revokeSession() {
-      const tokens = await tokenStore.readTokens();
-      if (tokens) await postLogout(createTokenClient(tokens.accessToken));
-    },
+    revokeSession,
   };
 }

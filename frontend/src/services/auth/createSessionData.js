@@ -1,4 +1,5 @@
 import { logUnexpectedError } from '../core/errors.js';
+import { QUERY_KEYS } from '../storage/queryKeys.js';
 import { SESSION_KEY_PREFIX } from '../storage/storageKeys.js';
 
 /** Loads and clears everything on the phone that belongs to the signed-in driver. */
@@ -47,5 +48,5 @@ export function createSessionData({
     await storage.removeByPrefix(SESSION_KEY_PREFIX).catch(logUnexpectedError);
   }
 
-  return { load, initialize, clear };
+  return { isStored: () => queryStorage.isQueryStored(QUERY_KEYS.driver), load, initialize, clear };
 }

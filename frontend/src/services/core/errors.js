@@ -1,3 +1,5 @@
+import { CancelledError } from '@tanstack/react-query';
+
 /** An expected failure. Screens choose their text by `code`; a queue retries unless `isPermanent`. */
 export class ServiceError extends Error {
   constructor(code, message, { isPermanent = false, status = null, cause } = {}) {
@@ -11,8 +13,8 @@ export class ServiceError extends Error {
 
 /**
  * Handles the rejection of work that no caller awaits. A ServiceError is not logged, because the
- * connectivity, storage and auth stores already show it to the driver.
+ * connectivity, storage and auth stores already show it to the driver. Sign-out cancels running queries.
  */
 export function logUnexpectedError(error) {
-  if (!(error instanceof ServiceError)) console.warn(error);
+  if (!(error instanceof ServiceError || error instanceof CancelledError)) console.warn(error);
 }

@@ -7,6 +7,7 @@ import {
   buildTripAlertNotification,
   OFFER_NOTIFICATION_ID,
   SHIFT_REMINDER_NOTIFICATION,
+  STORAGE_ERROR_NOTIFICATION,
   TRIP_ALERT_NOTIFICATION_ID,
   UNSENT_UPDATES_NOTIFICATION,
 } from './notificationContent.js';
@@ -27,6 +28,7 @@ export function createNotifier({
   );
   const latestAlert = createDerivedStore([alerts], (tripAlerts) => tripAlerts.at(-1));
   const shiftStartedAt = createDerivedStore([driverState], ({ shift }) => shift?.startedAt);
+  const hasStorageError = createDerivedStore([syncStatus], (status) => status.hasStorageError);
   const backlog = createDerivedStore([driverState, syncStatus], ({ shift }, { isOffline, waitingCount }) => ({
     isEmpty: waitingCount === 0,
     // Off shift no background task runs, so only opening the app sends the rest.
@@ -60,6 +62,11 @@ export function createNotifier({
     else if (isStalled) showNotification(UNSENT_UPDATES_NOTIFICATION);
   }
 
+  /** It stays after storage recovers, because the update that failed is still missing. */
+  function announceStorageError() {
+    if (hasStorageError.getSnapshot()) showIfInBackground(STORAGE_ERROR_NOTIFICATION);
+  }
+
   function updateShiftReminder() {
     const startedAt = shiftStartedAt.getSnapshot();
     if (!startedAt) {
@@ -76,6 +83,7 @@ export function createNotifier({
     openOfferId.subscribe(updateOfferNotification);
     latestAlert.subscribe(updateTripAlertNotification);
     backlog.subscribe(updateUnsentNotification);
+    hasStorageError.subscribe(announceStorageError);
     shiftStartedAt.subscribe(updateShiftReminder);
     updateUnsentNotification();
     updateShiftReminder();

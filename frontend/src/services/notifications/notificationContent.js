@@ -18,6 +18,13 @@ export const UNSENT_UPDATES_NOTIFICATION = {
   data: { type: 'unsent-updates' },
 };
 
+export const STORAGE_ERROR_NOTIFICATION = {
+  id: 'storage-error',
+  title: 'An update was not saved',
+  body: 'Free up storage space on this phone so Curbline can record your work.',
+  data: { type: 'unsent-updates' },
+};
+
 export const SHIFT_REMINDER_NOTIFICATION = {
   id: 'shift-reminder',
   title: 'Still on shift?',

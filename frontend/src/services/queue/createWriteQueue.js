@@ -1,3 +1,4 @@
+import { buildHandBackEvent } from '../../utils/tripRules.js';
 import { postDeletionRequest } from '../api/accountApi.js';
 import { postShiftEnd, postShiftStart } from '../api/shiftsApi.js';
 import { postLocations } from '../api/trackingApi.js';
@@ -5,6 +6,19 @@ import { postDecline, postTripEvent } from '../api/tripsApi.js';
 import { ServiceError } from '../core/errors.js';
 import { QUERY_KEYS } from '../storage/queryKeys.js';
 import { createQueue } from './createQueue.js';
+
+/**
+ * The server refuses the decline of an offer that it holds as accepted, which happens when the response
+ * to Accept was lost. The driver never saw that trip start, so the decline hands it back.
+ */
+async function postDeclineOrHandBack(client, decline) {
+  try {
+    return await postDecline(client, decline);
+  } catch (error) {
+    if (error.code !== 'invalid-transition') throw error;
+    return postTripEvent(client, buildHandBackEvent(decline));
+  }
+}
 
 /** The queue of shift starts and ends, declines, trip events, fixes and the deletion request. */
 export function createWriteQueue({ storage, clock, sessionClient, serverState, queryStorage }) {
@@ -21,7 +35,7 @@ export function createWriteQueue({ storage, clock, sessionClient, serverState, q
   const handlersByType = {
     shift_start: { postPayload: postShiftStart, handleResponse: serverState.saveDocument },
     shift_end: { postPayload: postShiftEnd, handleResponse: serverState.saveDocument },
-    decline: { postPayload: postDecline, handleResponse: serverState.saveDocument },
+    decline: { postPayload: postDeclineOrHandBack, handleResponse: serverState.saveDocument },
     trip_event: { postPayload: postTripEvent, handleResponse: serverState.saveDocument },
     fixes: { postPayload: postLocations, handleResponse: handleBatchResponse },
     deletion_request: {

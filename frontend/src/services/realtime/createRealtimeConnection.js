@@ -9,7 +9,7 @@ const ACK_TIMEOUT_MS = 10_000;
  * The Socket.IO connection. Each attempt uses a new socket and the sync cycle drives every timeout,
  * because the library's own reconnection needs timers and replays buffered emits under a later token.
  */
-export function createRealtimeConnection({ apiUrl, createSocket, clock, sessionClient }) {
+export function createRealtimeConnection({ apiUrl, createSocket, clock, connectivity, sessionClient }) {
   const listenersByEvent = new Map();
   const connectDeadline = createDeadline(clock);
   const ackDeadline = createDeadline(clock);
@@ -74,11 +74,16 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, sessionC
     }
   }
 
+  /**
+   * A socket stays `connected` in a coverage gap until its next ping, so a missing ack replaces it. When
+   * requests fail as well, the timeout is that disconnect and the message stays queued.
+   */
   function expireOverdueAck() {
     if (rejectPendingAck === null || !ackDeadline.isDue()) return;
-    rejectPendingAck(
-      new ServiceError('ack-timeout', `No ack within ${ACK_TIMEOUT_MS} ms`, { isPermanent: true }),
-    );
+    const isPermanent = !connectivity.store.getSnapshot().isOffline;
+    rejectPendingAck(new ServiceError('ack-timeout', `No ack within ${ACK_TIMEOUT_MS} ms`, { isPermanent }));
+    disconnect();
+    connectDeadline.expire();
   }
 
   return {

@@ -1,4 +1,4 @@
-import { getNextStatus, getWaitMinutes, isTripActive } from '../../utils/tripRules.js';
+import { buildHandBackEvent, getNextStatus, getWaitMinutes, isTripActive } from '../../utils/tripRules.js';
 import { isWaiting } from '../queue/queueItems.js';
 
 function applyShiftStart(state, { id, startedAt }) {
@@ -10,8 +10,9 @@ function applyShiftEnd(state, { shiftId }) {
   return state.shift?.id === shiftId ? { ...state, shift: null, offer: null } : state;
 }
 
-function applyDecline(state, { offerId }) {
-  return state.offer?.offerId === offerId ? { ...state, offer: null } : state;
+function applyDecline(state, decline) {
+  if (state.offer?.offerId === decline.offerId) return { ...state, offer: null };
+  return applyTripEvent(state, buildHandBackEvent(decline));
 }
 
 function endActiveTrip(state, trip, { at, reason = null, signatureStatus = null }) {

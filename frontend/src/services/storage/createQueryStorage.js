@@ -54,5 +54,7 @@ export function createQueryStorage({ storage }) {
     if (isFetchResult) persistQuery(query.queryKey).catch(logUnexpectedError);
   });
 
-  return { queryClient, saveQueryData, load };
+  const isQueryStored = async (queryKey) => (await storage.readValue(getStorageKey(queryKey))) !== null;
+
+  return { queryClient, saveQueryData, isQueryStored, load };
 }

@@ -1,6 +1,7 @@
 /** Every key with this prefix is removed at sign-out, and again before the next sign-in. */
 export const SESSION_KEY_PREFIX = 'session/';
 export const QUERY_KEY_PREFIX = `${SESSION_KEY_PREFIX}query/`;
+export const QUEUE_KEY_PREFIX = 'queue/';
 
 export const STORAGE_KEYS = {
   auth: 'auth',
@@ -16,5 +17,5 @@ export const STORAGE_KEYS = {
 
 /** Queue items outlive a sign-out, so their keys name the driver. */
 export function getQueueKeyPrefix(driverId) {
-  return `queue/${encodeURIComponent(driverId)}/`;
+  return `${QUEUE_KEY_PREFIX}${encodeURIComponent(driverId)}/`;
 }

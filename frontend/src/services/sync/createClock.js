@@ -5,27 +5,51 @@ const MAX_IGNORED_OFFSET_MS = 5_000;
 const MAX_ROUND_TRIP_MS = 4_000;
 // A measurement is accurate to half its round trip, so a smaller difference is noise.
 const MIN_OFFSET_CHANGE_MS = MAX_ROUND_TRIP_MS / 2;
+// On shift, each location delivery reads the clock.
+const MAX_READ_INTERVAL_MS = 15_000;
+// An ordinary pause between two reads could equal a smaller offset.
+const MIN_DETECTABLE_CORRECTION_MS = 2 * 60_000;
 
 /** The phone's clock, corrected by its last known offset from the server's. */
 export function createClock({ deviceClock, storage }) {
   let offsetMs = 0;
+  let lastDeviceNowMs = deviceClock.getNowMs();
 
-  const getNowMs = () => deviceClock.getNowMs() + offsetMs;
+  function setOffsetMs(nextOffsetMs) {
+    offsetMs = nextOffsetMs;
+    storage.writeValue(STORAGE_KEYS.clockOffsetMs, offsetMs).catch(logUnexpectedError);
+  }
+
+  /** Any other step forward looks like time spent asleep, and only the next response corrects it. */
+  function isSlowClockCorrected(elapsedMs) {
+    return offsetMs >= MIN_DETECTABLE_CORRECTION_MS && Math.abs(elapsedMs - offsetMs) <= MAX_READ_INTERVAL_MS;
+  }
+
+  /** Also adjusts the offset when the phone's clock was set, since no response may arrive for hours. */
+  function getDeviceNowMs() {
+    const deviceNowMs = deviceClock.getNowMs();
+    const elapsedMs = deviceNowMs - lastDeviceNowMs;
+    lastDeviceNowMs = deviceNowMs;
+    if (elapsedMs < -MAX_IGNORED_OFFSET_MS) setOffsetMs(offsetMs - elapsedMs);
+    else if (isSlowClockCorrected(elapsedMs)) setOffsetMs(0);
+    return deviceNowMs;
+  }
+
+  const getNowMs = () => getDeviceNowMs() + offsetMs;
 
   function recordServerTime(serverTime, requestedAtDeviceMs) {
-    const roundTripMs = deviceClock.getNowMs() - requestedAtDeviceMs;
+    const roundTripMs = getDeviceNowMs() - requestedAtDeviceMs;
     if (roundTripMs < 0 || roundTripMs > MAX_ROUND_TRIP_MS) return;
     const measuredOffsetMs = Math.round(Date.parse(serverTime) - requestedAtDeviceMs - roundTripMs / 2);
     const nextOffsetMs = Math.abs(measuredOffsetMs) > MAX_IGNORED_OFFSET_MS ? measuredOffsetMs : 0;
-    if (Math.abs(nextOffsetMs - offsetMs) < MIN_OFFSET_CHANGE_MS) return;
-    offsetMs = nextOffsetMs;
-    storage.writeValue(STORAGE_KEYS.clockOffsetMs, offsetMs).catch(logUnexpectedError);
+    if (Math.abs(nextOffsetMs - offsetMs) >= MIN_OFFSET_CHANGE_MS) setOffsetMs(nextOffsetMs);
   }
 
   return {
     getNowMs,
     getTimestamp: () => new Date(getNowMs()).toISOString(),
-    getDeviceNowMs: () => deviceClock.getNowMs(),
+    getDeviceNowMs,
+    /** The offset as of the last read of the clock. */
     getOffsetMs: () => offsetMs,
     recordServerTime,
     async load() {

@@ -47,17 +47,17 @@ export function createSyncCycle({
     await Promise.all(steps.map((step) => step.catch(logUnexpectedError)));
   }
 
-  /** Runs a cycle that waits for no backoff and fetches the state, after an event that makes success likely. */
-  async function syncNow() {
-    if (!auth.isSignedIn()) return runSyncCycle();
+  /** Runs a cycle that waits for no backoff, after an event that makes success likely. */
+  async function sendNow() {
     realtime.skipBackoff();
     messages.queue.flushNow();
-    await Promise.all([
-      writeQueue.flushNow(),
-      uploadQueue.flushNow(),
-      serverState.requestRefresh(),
-      runSyncCycle(),
-    ]);
+    await Promise.all([writeQueue.flushNow(), uploadQueue.flushNow(), runSyncCycle()]);
+  }
+
+  /** Also fetches the state, after a time in which a socket event could have been missed. */
+  async function syncNow() {
+    if (!auth.isSignedIn()) return runSyncCycle();
+    await Promise.all([sendNow(), serverState.requestRefresh()]);
   }
 
   async function refresh() {
@@ -74,5 +74,5 @@ export function createSyncCycle({
     queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle', predicate: hasFailed });
   });
 
-  return { runSyncCycle, syncNow, refresh };
+  return { runSyncCycle, sendNow, syncNow, refresh };
 }

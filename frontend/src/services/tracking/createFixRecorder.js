@@ -47,8 +47,9 @@ export function createFixRecorder({ storage, clock, writeQueue, driverState, cre
   }
 
   async function recordSample(sample, shift) {
+    const nowMs = clock.getNowMs();
     const position = { ...normalizeSample(sample, clock.getOffsetMs()), shiftId: shift.id };
-    if (!isPositionPlausible(position, Date.parse(shift.startedAt), clock.getNowMs())) return;
+    if (!isPositionPlausible(position, Date.parse(shift.startedAt), nowMs)) return;
     // Deliveries are deferred, so a sample can predate the acceptance or the end of a trip.
     const trip = getRecentTrips(driverState.getSnapshot()).find((recentTrip) =>
       wasTripActiveAt(recentTrip, position.atMs),

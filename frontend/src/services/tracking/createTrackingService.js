@@ -48,7 +48,8 @@ export function createTrackingService({ device, storage, clock, driverState, per
   async function stopTracking() {
     flags.mergeSnapshot({ wasResumed: false });
     await storedShiftId.clearValue().catch(logUnexpectedError);
-    await updates.reconcileTracking();
+    // Nothing is recorded from here on, so a slow native call need not delay a shift end or a sign-out.
+    updates.reconcileTracking();
   }
 
   /** Stops tracking, then runs `action`. The shift is still open meanwhile, which is not a fault to report. */

@@ -27,7 +27,7 @@ export function createShiftService({
   }
 
   async function goOffline() {
-    const { shift, offer, activeTrip } = driverState.getSnapshot();
+    const { shift, activeTrip } = driverState.getSnapshot();
     if (!shift) return;
     if (activeTrip) {
       throw new ServiceError(
@@ -35,8 +35,9 @@ export function createShiftService({
         `Cannot end a shift while trip status is '${activeTrip.status}'`,
       );
     }
+    const offer = trips.getUnansweredOffer();
     await tracking.stopTrackingBefore(async () => {
-      if (offer) await trips.declineOffer(offer, 'shift_ending');
+      if (offer) await trips.enqueueDecline(offer, 'shift_ending');
       await writeQueue.enqueue('shift_end', {
         id: createUuid(),
         shiftId: shift.id,

@@ -3,6 +3,7 @@ import { postAcceptance } from '../api/tripsApi.js';
 import { createSerialExecutor } from '../core/concurrency.js';
 import { ServiceError } from '../core/errors.js';
 import { isWaiting } from '../queue/queueItems.js';
+import { applyPendingWrites } from '../state/applyPendingWrites.js';
 import { getRecentTrips } from '../state/createDriverState.js';
 
 const MAX_POSITION_AGE_MS = 2 * 60_000;
@@ -62,11 +63,20 @@ export function createTripService({
     }
   }
 
+  function enqueueDecline(offer, reason) {
+    return writeQueue.enqueue('decline', { ...buildTripWrite(offer), reason });
+  }
+
+  /** Includes an offer whose countdown has ended: the server may hold it as accepted, with the response lost. */
+  function getUnansweredOffer() {
+    return applyPendingWrites(serverState.document.getSnapshot(), writeQueue.items.getSnapshot()).offer;
+  }
+
   async function declineOffer({ offerId }, reason) {
     const { offer } = driverState.getSnapshot();
     if (offer?.offerId !== offerId) return;
     if (offer.status === 'expired') offerExpiry.dismissOffer(offer);
-    else await writeQueue.enqueue('decline', { ...buildTripWrite(offer), reason });
+    else await enqueueDecline(offer, reason);
   }
 
   async function enqueueSignature(trip, signatureUri) {
@@ -101,6 +111,8 @@ export function createTripService({
     alerts: serverState.alerts,
     acceptOffer,
     declineOffer: (offer, reason) => runSerially(() => declineOffer(offer, reason)),
+    getUnansweredOffer,
+    enqueueDecline,
     dismissOffer: offerExpiry.dismissOffer,
     recordEvent: (trip, type, details) => runSerially(() => recordEvent(trip, type, details)),
     dismissAlert: serverState.dismissAlert,

@@ -1,5 +1,6 @@
 import { getEventErrorCode, getNextStatus, getWaitMinutes, isTripActive } from '../../../utils/tripRules.js';
 import { buildShift, formatTimestamp } from './builders.js';
+import { deleteFixesAfterShift } from './fakeFixRules.js';
 
 /** An error that the fake server answers as `{ code, message }` with `status`. */
 export class FakeApiError extends Error {
@@ -21,6 +22,7 @@ export function createFakeAccount({ driver, getNowMs }) {
     heartbeats: [],
     messages: [],
     signatures: [],
+    appliedWrites: [],
   };
   const writeIds = new Set();
   let stateVersion = 0;
@@ -61,7 +63,7 @@ export function createFakeAccount({ driver, getNowMs }) {
   function createWriteHandler(write) {
     return (body, resourceId) => {
       if (!writeIds.has(body.id)) applyChange(() => write(body, resourceId));
-      writeIds.add(body.id);
+      addRecord(records.appliedWrites, body);
       return getState();
     };
   }
@@ -74,13 +76,22 @@ export function createFakeAccount({ driver, getNowMs }) {
   function endShift({ endedAt }, shiftId) {
     const shift = records.shifts.find(({ id }) => id === shiftId);
     if (!shift) throw new FakeApiError(404, 'not-found');
+    if (shift.endedAt !== null) return;
     if (records.trips.some(isTripActive)) throw new FakeApiError(409, 'trip-in-progress');
-    shift.endedAt ??= endedAt;
+    const offer = records.trips.find(isOfferOpen);
+    if (offer) declineOffer({ offerId: offer.offerId, reason: 'shift_ending' });
+    shift.endedAt = endedAt;
+    deleteFixesAfterShift(records.fixes, shift);
   }
 
   function recordEvent({ id, offerId, type, at, lat, lng, reason = null, signatureStatus = null }) {
     const trip = findTrip(offerId);
-    const errorCode = trip.endedBy === 'dispatch' ? null : getEventErrorCode(trip, type, Date.parse(at));
+    // An event follows the driver's own events, whatever dispatch did meanwhile.
+    const recordedStatus = trip.events.reduce(
+      (status, event) => getNextStatus(status, event.type),
+      'offered',
+    );
+    const errorCode = getEventErrorCode({ ...trip, status: recordedStatus }, type, Date.parse(at));
     if (errorCode) throw new FakeApiError(409, errorCode);
     trip.events = [...trip.events, { id, tripId: trip.id, type, at, lat, lng }];
     if (trip.endedBy === 'dispatch') return;
@@ -94,6 +105,7 @@ export function createFakeAccount({ driver, getNowMs }) {
 
   function acceptOffer(body) {
     const trip = findTrip(body.offerId);
+    if (isTripActive(trip)) return;
     if (!isOfferOpen(trip))
       throw new FakeApiError(409, trip.endedBy === 'dispatch' ? 'offer-withdrawn' : 'offer-expired');
     recordEvent({ ...body, type: 'accepted' });
@@ -101,6 +113,7 @@ export function createFakeAccount({ driver, getNowMs }) {
 
   function declineOffer({ offerId, reason }) {
     const trip = findTrip(offerId);
+    if (trip.events.length > 0) throw new FakeApiError(409, 'invalid-transition');
     if (isOfferOpen(trip)) Object.assign(trip, { status: 'declined', declineReason: reason });
   }
 

@@ -1,5 +1,5 @@
-import { PASSWORD } from './builders.js';
 import { FakeApiError } from './createFakeAccount.js';
+import { getFixRejectionCode } from './fakeFixRules.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -17,7 +17,6 @@ function getVersionFields(account) {
 }
 
 const DRIVER_ROUTES = {
-  'POST /auth/logout': () => '',
   'POST /me/password': () => '',
   'GET /me': (account) => account.driver,
   'GET /me/state': (account) => account.getState(),
@@ -46,11 +45,10 @@ const DRIVER_ROUTES = {
     return '';
   },
   'POST /locations': (account, { body }) => {
-    const hasShift = (fix) => account.shifts.some(({ id }) => id === fix.shiftId);
-    const acceptedFixes = body.fixes.filter(hasShift);
-    const rejectedFixes = body.fixes
-      .filter((fix) => !hasShift(fix))
-      .map(({ id }) => ({ id, code: 'unknown-shift' }));
+    const nowMs = Date.parse(account.getState().serverTime);
+    const getCode = (fix) => getFixRejectionCode(fix, account, nowMs);
+    const acceptedFixes = body.fixes.filter((fix) => getCode(fix) === null);
+    const rejectedFixes = body.fixes.filter(getCode).map((fix) => ({ id: fix.id, code: getCode(fix) }));
     acceptedFixes.forEach((fix) => account.addRecord(account.fixes, fix));
     return { acceptedCount: acceptedFixes.length, rejectedFixes, ...getVersionFields(account) };
   },
@@ -60,57 +58,34 @@ const DRIVER_ROUTES = {
   },
 };
 
-/** The fake server's routes and tokens. A token is `<driverId>:<generation>`. */
-export function createFakeApi(accounts) {
-  let tokenGeneration = 0;
-
-  function issueTokens({ driver }) {
-    if (driver.status !== 'active') throw new FakeApiError(403, 'account-inactive');
-    const accessToken = `${driver.id}:${tokenGeneration}`;
-    return { accessToken, refreshToken: `${accessToken}:refresh`, driverId: driver.id };
-  }
-
-  const findAccount = (token) => accounts.find(({ driver }) => token.startsWith(`${driver.id}:`));
-
-  function authenticateToken(accessToken) {
-    const account = findAccount(accessToken);
-    if (issueTokens(account).accessToken !== accessToken) throw new FakeApiError(401, 'invalid-token');
-    return account;
-  }
-
-  function logIn({ username, password }) {
-    const account = accounts.find(({ driver }) => driver.username === username.toLowerCase());
-    if (!account || password !== PASSWORD) throw new FakeApiError(401, 'invalid-credentials');
-    return issueTokens(account);
-  }
-
+/** Returns the function that answers each request to the fake server. */
+export function createFakeApi({ authenticateToken, logIn, refreshTokens, revokeSession }) {
+  const driverRoutes = {
+    ...DRIVER_ROUTES,
+    'POST /auth/logout': (account) => {
+      revokeSession(account);
+      return '';
+    },
+  };
   const publicRoutes = {
     'GET /health': () => ({ status: 'ok' }),
     'POST /auth/login': logIn,
-    'POST /auth/refresh': ({ refreshToken }) => issueTokens(findAccount(refreshToken)),
+    'POST /auth/refresh': refreshTokens,
     'POST /auth/password-reset': () => '',
     'POST /auth/password-reset/confirm': () => '',
   };
 
-  function handleRequest(request) {
+  return function handleRequest(request) {
     const { route, body, accessToken } = request;
     try {
       const data =
         route in publicRoutes
           ? publicRoutes[route](body)
-          : DRIVER_ROUTES[route](authenticateToken(accessToken), request);
+          : driverRoutes[route](authenticateToken(accessToken), request);
       return { status: 200, data };
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;
       return { status: error.status, data: { code: error.code, message: error.message } };
     }
-  }
-
-  return {
-    handleRequest,
-    authenticateToken,
-    expireAccessTokens() {
-      tokenGeneration += 1;
-    },
   };
 }

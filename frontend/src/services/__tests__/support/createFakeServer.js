@@ -1,6 +1,7 @@
 import { buildDriver, buildMessage, buildTrip, formatTimestamp } from './builders.js';
 import { createFakeAccount } from './createFakeAccount.js';
 import { createFakeApi } from './createFakeApi.js';
+import { createFakeAuth } from './createFakeAuth.js';
 import { createFakeHttp } from './createFakeHttp.js';
 import { createFakeSockets } from './createFakeSockets.js';
 
@@ -15,10 +16,11 @@ export function createFakeServer({ getNowMs = () => Date.now(), driver = buildDr
   const otherDriver = buildDriver({ id: 'D-2', username: 'devon', displayName: 'Devon Clarke' });
   const account = createFakeAccount({ driver, getNowMs });
   const otherAccount = createFakeAccount({ driver: otherDriver, getNowMs });
-  const { handleRequest, authenticateToken, expireAccessTokens } = createFakeApi([account, otherAccount]);
+  const auth = createFakeAuth([account, otherAccount]);
+  const handleRequest = createFakeApi(auth);
   let isServerReachable = true;
   const isReachable = () => isServerReachable;
-  const sockets = createFakeSockets({ authenticateToken, isReachable });
+  const sockets = createFakeSockets({ authenticateToken: auth.authenticateToken, isReachable });
 
   const getTimestamp = () => formatTimestamp(getNowMs());
 
@@ -56,7 +58,9 @@ export function createFakeServer({ getNowMs = () => Date.now(), driver = buildDr
     ...sockets,
     account,
     otherAccount,
-    expireAccessTokens,
+    expireAccessTokens: auth.expireAccessTokens,
+    revokeSession: () => auth.revokeSession(account),
+    hasSession: () => auth.hasSession(account),
     offerTrip,
     updateTrip,
     sendMessage,

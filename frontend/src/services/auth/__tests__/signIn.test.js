@@ -43,8 +43,8 @@ test('keeps no tokens when the driver cannot be loaded', async () => {
 test('keeps the tokens in the secure store only', async () => {
   const { device } = await startSignedIn();
 
-  expect([...device.secureStore.entries.values()].join()).toContain('D-1:0');
-  expect([...device.storage.entries.values()].join()).not.toContain('D-1:0');
+  expect([...device.secureStore.entries.values()].join()).toContain('D-1:1:0');
+  expect([...device.storage.entries.values()].join()).not.toContain('D-1:1:0');
 });
 
 test('a fresh install removes tokens that survived the uninstall', async () => {

@@ -16,7 +16,7 @@ test('signing out revokes the auth session on the server', async () => {
 
   await harness.signOut();
 
-  expect(harness.server.getRequests('POST /auth/logout')).toMatchObject([{ accessToken: 'D-1:0' }]);
+  expect(harness.server.getRequests('POST /auth/logout')).toMatchObject([{ accessToken: 'D-1:1:0' }]);
 });
 
 test('signing out stops the location task', async () => {

@@ -40,7 +40,7 @@ test('does not use new tokens that could not be stored', async () => {
 
   await expect(fetchDriver(harness)).rejects.toMatchObject({ code: 'storage-failed' });
 
-  expect(harness.server.requests.map((request) => request.accessToken)).not.toContain('D-1:1');
+  expect(harness.server.requests.map((request) => request.accessToken)).not.toContain('D-1:1:1');
 });
 
 test('a 401 from the refresh signs the driver out and stops tracking', async () => {
