@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -14,6 +14,12 @@ const STROKE_WIDTH = 3;
 export default function SignaturePad({ ref, path, placeholder, onDraw }) {
   const { colors } = useAppTheme();
   const originRef = useRef(null);
+  const [canvasHeight, setCanvasHeight] = useState(0);
+
+  // A banner can shrink the pad at any time. The canvas never shrinks, so the captured image is not cropped.
+  function handleLayout({ nativeEvent: { layout } }) {
+    setCanvasHeight((height) => Math.max(height, layout.height));
+  }
 
   // On Android, locationX and locationY refer to another view once the finger leaves the pad.
   function formatPoint({ pageX, pageY }) {
@@ -30,6 +36,7 @@ export default function SignaturePad({ ref, path, placeholder, onDraw }) {
     <View
       accessible
       aria-label="Signature pad"
+      onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startStroke}
@@ -39,7 +46,10 @@ export default function SignaturePad({ ref, path, placeholder, onDraw }) {
       <View
         ref={ref}
         collapsable={false}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.signatureBackground }]}
+        style={[
+          StyleSheet.absoluteFill,
+          { minHeight: canvasHeight, backgroundColor: colors.signatureBackground },
+        ]}
       >
         <Svg width="100%" height="100%">
           <Path

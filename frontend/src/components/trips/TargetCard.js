@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useNavigationApp } from '../../hooks/useNavigationApp.js';
 import { useRegion } from '../../hooks/useRegion.js';
 import { useServices } from '../../hooks/useServices.js';
+import { SPACING } from '../../theme/index.js';
 import { formatTime } from '../../utils/formatDate.js';
 import { getTripTarget } from '../../utils/tripRules.js';
 import { formatAppointment, joinDetails } from '../../utils/tripText.js';
@@ -43,7 +44,7 @@ export default function TargetCard({ trip }) {
 
   return (
     <Card>
-      <SplitRow>
+      <SplitRow style={styles.row}>
         <View style={[styles.flexible, { flexBasis: isCompact ? MIN_ADDRESS_WIDTH * fontScale : '100%' }]}>
           <AppText variant="caption" color="onSurfaceVariant">
             {formatCaption(trip, timeZone)}
@@ -67,5 +68,6 @@ export default function TargetCard({ trip }) {
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: SPACING.gap },
   flexible: { flexGrow: 1, flexShrink: 1 },
 });
