@@ -5,6 +5,7 @@ export const useAppTheme = useTheme;
 
 export {
   FONT_FAMILIES,
+  MAX_CONTROL_FONT_SCALE,
   MAX_DISPLAY_FONT_SCALE,
   RADIUS,
   SIZES,

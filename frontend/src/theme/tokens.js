@@ -87,9 +87,12 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
-  timer: { fontFamily: FONT_FAMILIES.mono, fontSize: 26, lineHeight: 33, letterSpacing: -0.5 },
+  timer: { fontFamily: FONT_FAMILIES.mono, fontSize: 24, lineHeight: 31, letterSpacing: -0.5 },
   mono: { fontFamily: FONT_FAMILIES.mono, fontSize: 15, lineHeight: 21 },
 };
 
 /** The font scale limit of text that is already large, or that shares a fixed bar with other controls. */
 export const MAX_DISPLAY_FONT_SCALE = 1.4;
+
+/** The font scale limit of buttons and banners, which do not scroll and must leave room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;

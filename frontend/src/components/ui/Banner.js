@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, TouchableRipple } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
@@ -29,6 +29,7 @@ export default function Banner({
 }) {
   const { colors } = useAppTheme();
   const { foreground, background } = TONES[tone];
+  const textProps = { color: foreground, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
 
   useAnnouncement(announcement);
@@ -37,11 +38,11 @@ export default function Banner({
     <>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.text}>
-        <AppText role="alert" variant="label" color={foreground}>
+        <AppText role="alert" variant="label" {...textProps}>
           {title}
         </AppText>
         {message ? (
-          <AppText variant="caption" color={foreground}>
+          <AppText variant="caption" {...textProps}>
             {message}
           </AppText>
         ) : null}

@@ -1,12 +1,9 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
-
-// Buttons sit in fixed footers, which must leave room for the content on a small phone.
-const MAX_LABEL_FONT_SCALE = 1.6;
 
 const VARIANTS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -45,7 +42,7 @@ export default function Button({
   const { colors } = useAppTheme();
   const { foreground, background, border } = getColorNames(variant, isDisabled);
   const { minHeight, textVariant, iconSize } = BUTTON_SIZES[size];
-  const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
   return (
     <TouchableRipple
