@@ -25,6 +25,9 @@ from curbline.auth.hashing import password_context
 from curbline.core.clock import get_utc_now
 from curbline.core.schemas import Timestamp
 from curbline.core.settings import ApiSettings
+from curbline.jobs.context import JobContext
+from curbline.jobs.offers import offer_scheduled_trips
+from curbline.jobs.settings import WorkerSettings
 from curbline.main import create_app
 from dev.seed.database import seed_database
 from dev.server.api_key import DISPATCH_API_KEY, store_dispatch_api_key
@@ -59,6 +62,12 @@ def create_test_app(settings: ApiSettings, additional_origins: list[str]) -> Fas
     @app.put("/test/clock", status_code=204, include_in_schema=False)
     async def set_clock(now: Annotated[Timestamp | None, Body(embed=True)] = None) -> None:
         clock.frozen_time = now
+
+    @app.post("/test/jobs/offer-scheduled-trips", status_code=204, include_in_schema=False)
+    async def run_scheduling_job() -> None:
+        # The job reads only the default lead time, so broker, mail and webhook settings stay unset.
+        worker_settings = WorkerSettings.model_construct()
+        await offer_scheduled_trips(JobContext(worker_settings, clock, app.state.context.session_factory))
 
     return app
 

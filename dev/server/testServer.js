@@ -35,6 +35,11 @@ export async function startTestServer({ isSeeded = false, browserOrigins = [] } 
       await axios.put(`${description.apiUrl}/test/clock`, { now });
     },
 
+    /** Runs the worker's job that offers due scheduled trips, once. */
+    async offerScheduledTrips() {
+      await axios.post(`${description.apiUrl}/test/jobs/offer-scheduled-trips`);
+    },
+
     async stop() {
       serverProcess.stdin.end();
       await exitPromise;
