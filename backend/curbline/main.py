@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -25,6 +26,8 @@ from curbline.realtime.server import DEFAULT_PING_TIMEOUT_SECONDS, SOCKET_PATH, 
 DATABASE_POOL_SIZE = 15
 # Below the app's 15 s request timeout, so that an overloaded server answers 503 before the app gives up.
 DATABASE_POOL_TIMEOUT_SECONDS = 10
+# At Python's default of 700, garbage collection takes a quarter of the CPU while a fleet reconnects.
+GC_ALLOCATION_THRESHOLD = 20_000
 GZIP_MIN_BYTES = 1024
 GZIP_LEVEL = 5
 
@@ -61,13 +64,14 @@ def create_app(
 ) -> FastAPI:
     settings = settings or load_settings(ApiSettings)
     configure_logging(settings.log_level)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(
         settings.database_url,
         pool_size=DATABASE_POOL_SIZE,
         max_overflow=0,
         pool_timeout=DATABASE_POOL_TIMEOUT_SECONDS,
     )
-    context = AppContext(settings, clock, create_session_factory(engine))
+    context = AppContext(settings, clock, engine, create_session_factory(engine))
     allowed_origins = [settings.public_origin, *additional_origins]
     realtime_server = RealtimeServer(context, allowed_origins, socket_ping_timeout_seconds)
 

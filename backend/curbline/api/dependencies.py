@@ -1,12 +1,15 @@
-"""Dependencies are coroutines because FastAPI runs a plain function in a thread, which is slower."""
+"""Dependencies are coroutines because FastAPI runs a plain function in a thread, which is slower.
+
+They call `get_context` directly, because FastAPI resolves each nested dependency on every request.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, NamedTuple
 
 from fastapi import Depends, Query, Request
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.auth.api_keys import authenticate_api_key
 from curbline.auth.service import Account, authenticate_token, lock_authenticated_account
@@ -27,11 +30,13 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_now(context: Context) -> datetime:
+async def get_now(request: Request) -> datetime:
+    context = await get_context(request)
     return context.clock()
 
 
-async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    context = await get_context(request)
     async with open_transaction(context.session_factory) as session:
         yield session
 
@@ -49,15 +54,27 @@ def get_bearer_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     return credentials.credentials
 
 
-async def authenticate_driver(credentials: BearerCredentials, session: Session, context: Context) -> str:
+async def authenticate_driver(credentials: BearerCredentials, session: Session, request: Request) -> str:
+    context = await get_context(request)
     token = get_bearer_token(credentials)
     claims = await authenticate_token(session, token, "access", context.settings.jwt_secret)
     return claims.driver_id
 
 
-async def lock_account(credentials: BearerCredentials, session: Session, context: Context) -> Account:
+class DriverTransaction(NamedTuple):
+    connection: AsyncConnection
+    account: Account
+
+
+async def open_driver_transaction(
+    credentials: BearerCredentials, request: Request
+) -> AsyncIterator[DriverTransaction]:
+    """Authenticate and lock the driver without an ORM session, for the most frequent requests."""
+    context = await get_context(request)
     token = get_bearer_token(credentials)
-    return await lock_authenticated_account(session, token, context.settings.jwt_secret)
+    async with context.engine.begin() as connection:
+        account = await lock_authenticated_account(connection, token, context.settings.jwt_secret)
+        yield DriverTransaction(connection, account)
 
 
 async def authenticate_dispatch(
@@ -67,4 +84,4 @@ async def authenticate_dispatch(
 
 
 DriverId = Annotated[str, Depends(authenticate_driver)]
-LockedAccount = Annotated[Account, Depends(lock_account)]
+Transaction = Annotated[DriverTransaction, Depends(open_driver_transaction, scope="function")]

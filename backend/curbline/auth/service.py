@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import SecretStr
 from sqlalchemy import Executable, bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.auth.models import AuthSession
 from curbline.auth.tokens import TokenAudience, TokenClaims, decode_token, validate_claims
@@ -30,10 +30,8 @@ class Account(NamedTuple):
 
 
 async def load_authenticated_account(
-    session: AsyncSession, statement: Executable, claims: TokenClaims, audience: TokenAudience
+    connection: AsyncConnection, statement: Executable, claims: TokenClaims, audience: TokenAudience
 ) -> Account:
-    # Every driver request runs this query, so it skips the ORM's result processing.
-    connection = await session.connection()
     row = (await connection.execute(statement, {"driver_id": claims.driver_id})).one_or_none()
     account = Account(*row) if row else None
     if account is not None and account.status != "active":
@@ -48,16 +46,16 @@ async def authenticate_token(
     session: AsyncSession, token: str, audience: TokenAudience, jwt_secret: SecretStr
 ) -> TokenClaims:
     claims = decode_token(token, jwt_secret)
-    await load_authenticated_account(session, SELECT_ACCOUNT, claims, audience)
+    await load_authenticated_account(await session.connection(), SELECT_ACCOUNT, claims, audience)
     return claims
 
 
 async def lock_authenticated_account(
-    session: AsyncSession, access_token: str, jwt_secret: SecretStr
+    connection: AsyncConnection, access_token: str, jwt_secret: SecretStr
 ) -> Account:
     """Authenticate `access_token` and take its driver's row lock in one round trip."""
     claims = decode_token(access_token, jwt_secret)
-    return await load_authenticated_account(session, LOCK_ACCOUNT, claims, "access")
+    return await load_authenticated_account(connection, LOCK_ACCOUNT, claims, "access")
 
 
 async def revoke_auth_session(session: AsyncSession, driver_id: str) -> None:

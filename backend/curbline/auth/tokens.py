@@ -1,4 +1,5 @@
 import time
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -12,12 +13,14 @@ from curbline.core.errors import UnauthorizedError
 TokenAudience = Literal["access", "refresh"]
 
 SIGNING_ALGORITHM = "HS256"
+# One access token for each driver on shift. A larger fleet only verifies signatures more often.
+DECODED_TOKEN_CACHE_SIZE = 16_384
 
 # A refresh token outlives its auth session, whose expiry is checked in the database.
 TOKEN_LIFETIME_SECONDS: dict[TokenAudience, int] = {"access": 15 * 60, "refresh": 180 * 24 * 60 * 60}
 
 
-class TokenClaims(BaseModel, validate_by_name=True):
+class TokenClaims(BaseModel, validate_by_name=True, frozen=True):
     driver_id: str = Field(alias="sub")
     auth_session_id: UUID = Field(alias="sid")
     refresh_generation: int = Field(alias="gen")
@@ -45,6 +48,8 @@ def issue_tokens(auth_session: AuthSession, jwt_secret: SecretStr) -> TokenRespo
     )
 
 
+# Expiry and revocation are checked on every request, outside this cache.
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
 def decode_token(token: str, jwt_secret: SecretStr) -> TokenClaims:
     """Verify only the signature: `account-inactive` takes precedence over `validate_claims`."""
     try:

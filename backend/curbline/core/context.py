@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 
+from sqlalchemy.ext.asyncio import AsyncEngine
+
 from curbline.core.clock import Clock
 from curbline.core.database import SessionFactory
 from curbline.core.settings import ApiSettings
@@ -11,4 +13,5 @@ class AppContext:
 
     settings: ApiSettings
     clock: Clock
+    engine: AsyncEngine
     session_factory: SessionFactory

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import delete, text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.locations.models import LocationFix
 from curbline.locations.plausibility import (
@@ -65,7 +65,7 @@ class BatchResult:
 
 
 async def store_fixes(
-    session: AsyncSession, driver_id: str, fixes: Sequence[Fix], now: datetime
+    connection: AsyncConnection, driver_id: str, fixes: Sequence[Fix], now: datetime
 ) -> BatchResult:
     """Store those of `fixes` that are new, both by id and by shift and time.
 
@@ -84,7 +84,7 @@ async def store_fixes(
         "speeds_mps": [normalize_measurement(fix.speed_mps, MAX_SPEED_MPS) for fix in fixes],
         "headings_deg": [normalize_measurement(fix.heading_deg, MAX_HEADING_DEG) for fix in fixes],
     }
-    rejections, ended_offer_ids = (await session.execute(STORE_FIXES, parameters)).one()
+    rejections, ended_offer_ids = (await connection.execute(STORE_FIXES, parameters)).one()
     return BatchResult([RejectedFix(id=fix_id, code=code) for fix_id, code in rejections], ended_offer_ids)
 
 

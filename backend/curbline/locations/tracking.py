@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, case, delete, func, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.locations.models import HeartbeatStatus, TrackingState, TrackingStatus
 
@@ -24,10 +24,9 @@ async def delete_tracking_state(session: AsyncSession, driver_id: str) -> None:
 
 
 async def record_heartbeat(
-    session: AsyncSession, driver_id: str, status: HeartbeatStatus, now: datetime
+    connection: AsyncConnection, driver_id: str, status: HeartbeatStatus, now: datetime
 ) -> None:
     """Records nothing off shift, when the driver has no tracking state."""
-    connection = await session.connection()
     await connection.execute(RECORD_HEARTBEAT, {"sender_id": driver_id, "status": status, "now": now})
 
 

@@ -86,9 +86,13 @@ def find_billable_offer(offers: Sequence[Offer]) -> Offer | None:
     return max(accepted_offers, key=get_billing_priority, default=None)
 
 
-async def publish_offer_change(session: AsyncSession, offer: Offer, webhook_type: str, now: datetime) -> None:
+async def publish_offer_change(
+    session: AsyncSession, offer: Offer, webhook_type: str, now: datetime, *, changed_by: Actor | None
+) -> None:
     await increment_state_version(session, offer.driver_id)
-    await notify_driver(session, offer.driver_id, "trip:update", offer.id)
+    # The driver gets the result of their own write in its response.
+    if changed_by != "driver":
+        await notify_driver(session, offer.driver_id, "trip:update", offer.id)
     data = {
         "tripId": offer.trip_id,
         "offerId": offer.id,
@@ -113,7 +117,9 @@ async def end_offer(
     offer.ended_at = ended_at or now
     offer.ended_by = ended_by
     offer.end_reason = reason
-    await publish_offer_change(session, offer, WEBHOOK_TYPE_BY_END_STATUS.get(status, "trip.updated"), now)
+    await publish_offer_change(
+        session, offer, WEBHOOK_TYPE_BY_END_STATUS.get(status, "trip.updated"), now, changed_by=ended_by
+    )
 
 
 async def expire_if_overdue(session: AsyncSession, offer: Offer | None, now: datetime) -> Offer | None:

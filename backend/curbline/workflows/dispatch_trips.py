@@ -57,7 +57,7 @@ def validate_trip_unassigned(trip: Trip, offer: Offer | None) -> None:
 
 async def publish_trip_change(session: AsyncSession, trip: Trip, offer: Offer | None, now: datetime) -> None:
     if offer is not None:
-        await publish_offer_change(session, offer, "trip.updated", now)
+        await publish_offer_change(session, offer, "trip.updated", now, changed_by="dispatch")
         return
     data = {
         "tripId": trip.id,

@@ -44,7 +44,7 @@ async def accept_offer(
     offer.accepted_at = now
     offer.vehicle_id = vehicle.id
     offer.vehicle_plate = vehicle.plate
-    await publish_offer_change(session, offer, "offer.accepted", now)
+    await publish_offer_change(session, offer, "offer.accepted", now, changed_by="driver")
 
 
 async def decline_offer(
@@ -80,10 +80,10 @@ async def record_trip_event(
     if offer.ended_by == "dispatch":
         # The phone recorded this before it learned of dispatch's decision, which stands.
         offer.needs_review = True
-        await publish_offer_change(session, offer, "trip.updated", now)
+        await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
     elif next_status in ACTIVE_STATUSES:
         offer.status = next_status
-        await publish_offer_change(session, offer, "trip.updated", now)
+        await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
     else:
         await end_offer(
             session, offer, next_status, now, ended_by="driver", reason=request.reason, ended_at=request.at

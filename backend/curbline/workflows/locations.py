@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.auth.service import Account
 from curbline.core.database import get_row
@@ -14,16 +14,23 @@ from curbline.trips.models import Offer
 from curbline.trips.offers import publish_offer_change
 
 
-async def apply_late_fixes(session: AsyncSession, offer_id: str, now: datetime) -> None:
-    offer = await get_row(session, Offer, offer_id)
-    previous_distance_m = offer.distance_m
-    await update_offer_distance(session, offer)
-    if offer.distance_m != previous_distance_m:
-        await publish_offer_change(session, offer, "trip.updated", now)
+async def correct_distances(
+    connection: AsyncConnection, driver_id: str, offer_ids: Sequence[str], now: datetime
+) -> int:
+    """Measure the ended offers again, and return the driver's resulting state version."""
+    async with AsyncSession(connection) as session:
+        for offer_id in offer_ids:
+            offer = await get_row(session, Offer, offer_id)
+            previous_distance_m = offer.distance_m
+            await update_offer_distance(session, offer)
+            if offer.distance_m != previous_distance_m:
+                await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
+        await session.flush()
+        return (await get_row(session, Driver, driver_id)).state_version
 
 
 async def record_location_batch(
-    session: AsyncSession, account: Account, fixes: Sequence[Fix], now: datetime
+    connection: AsyncConnection, account: Account, fixes: Sequence[Fix], now: datetime
 ) -> LocationBatchResponse:
     """Requires the driver's row lock. Locks no trip, which would reverse the trip-then-driver order."""
     plausible_fixes = []
@@ -33,13 +40,12 @@ async def record_location_batch(
             rejected_fixes.append(RejectedFix(id=fix.id, code=code))
         else:
             plausible_fixes.append(fix)
-    result = await store_fixes(session, account.driver_id, plausible_fixes, now)
+    result = await store_fixes(connection, account.driver_id, plausible_fixes, now)
     rejected_fixes += result.rejected_fixes
 
     state_version = account.state_version
-    for offer_id in result.ended_offer_ids:
-        await apply_late_fixes(session, offer_id, now)
-        state_version = (await get_row(session, Driver, account.driver_id)).state_version
+    if result.ended_offer_ids:
+        state_version = await correct_distances(connection, account.driver_id, result.ended_offer_ids, now)
     return LocationBatchResponse(
         accepted_count=len(fixes) - len(rejected_fixes),
         rejected_fixes=rejected_fixes,

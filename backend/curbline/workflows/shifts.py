@@ -9,6 +9,7 @@ from curbline.drivers.models import Driver
 from curbline.drivers.service import lock_active_driver
 from curbline.locations.service import delete_fixes_after_shift
 from curbline.locations.tracking import create_tracking_state, delete_tracking_state
+from curbline.outbox.notifications import notify_driver
 from curbline.shifts.models import Shift
 from curbline.shifts.schemas import ShiftStartRequest
 from curbline.shifts.service import close_shift, get_driver_shift, open_shift
@@ -37,6 +38,8 @@ async def end_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now
         if offer.status in ACTIVE_STATUSES:
             raise ConflictError("trip-in-progress", f"Trip '{offer.trip_id}' has status '{offer.status}'")
         await end_offer(session, offer, "declined", now, ended_by="driver", reason="shift_ending")
+        # Dispatch can also end a shift, while the phone still shows the offer.
+        await notify_driver(session, shift.driver_id, "trip:update", offer.id)
     await close_shift(session, shift, ended_at, now)
     await delete_tracking_state(session, shift.driver_id)
     await delete_fixes_after_shift(session, shift)
