@@ -1,7 +1,7 @@
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 // A day offline on a trip queues about 30,000 fixes, or 8 MB. Android's default limit is 6 MB.
-const DATABASE_SIZE_MB = 64;
+export const DATABASE_SIZE_MB = 64;
 
 /** Raises the size limit of the database that holds the write queue on Android. */
 export default function withAsyncStorageSize(config) {

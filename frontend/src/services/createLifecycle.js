@@ -27,7 +27,7 @@ export function createLifecycle({
   let isLoaded = false;
   let cleanupFunctions = null;
 
-  /** Waits for no request. After a storage read error, the next call starts over. */
+  /** Waits for neither a request nor the location task. After a storage read error, the next call starts over. */
   const loadOnce = shareConcurrentCalls(async () => {
     if (isLoaded) return;
     await Promise.all([
@@ -41,7 +41,7 @@ export function createLifecycle({
     isLoaded = true;
     if (auth.isSignedIn()) serverState.requestRefresh();
     notifier.watchState();
-    await tracking.resumeTracking();
+    tracking.resumeTracking();
   });
 
   /** Returns an event handler that runs after the stored state is loaded, and never rejects. */
@@ -58,8 +58,7 @@ export function createLifecycle({
     sendPresence();
     if (appState !== 'active') return;
     await permissions.refreshPermissions();
-    await tracking.resumeTracking();
-    await syncCycle.syncNow();
+    await Promise.all([tracking.resumeTracking(), syncCycle.syncNow()]);
   }
 
   function handleNetworkChange(isConnected) {

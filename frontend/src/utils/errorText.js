@@ -2,6 +2,7 @@ const ERROR_TEXTS = {
   'account-inactive': 'Your account is inactive. Contact dispatch.',
   'ack-timeout': 'Dispatch did not confirm this message. Try again.',
   'file-missing': 'The signature is no longer on this phone. Tell dispatch.',
+  'future-dated': 'This phone’s clock was wrong, so these locations were refused. Tell dispatch.',
   'id-conflict': 'Dispatch already has a different record of this. Call dispatch.',
   'incorrect-password': 'That is not your current password.',
   'invalid-code': 'That code is wrong or has expired. Check it, or send a new one.',

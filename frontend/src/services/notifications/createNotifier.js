@@ -26,6 +26,7 @@ export function createNotifier({
   const openOfferId = createDerivedStore([driverState], ({ offer }) =>
     offer?.status === 'offered' ? offer.offerId : null,
   );
+  const activeOfferId = createDerivedStore([driverState], ({ activeTrip }) => activeTrip?.offerId);
   const latestAlert = createDerivedStore([alerts], (tripAlerts) => tripAlerts.at(-1));
   const shiftStartedAt = createDerivedStore([driverState], ({ shift }) => shift?.startedAt);
   const hasStorageError = createDerivedStore([syncStatus], (status) => status.hasStorageError);
@@ -56,6 +57,14 @@ export function createNotifier({
     else cancelNotification(TRIP_ALERT_NOTIFICATION_ID);
   }
 
+  /** After a lost response to Accept, the driver believes that the offer expired. */
+  function announceActiveTrip() {
+    const { activeTrip } = driverState.getSnapshot();
+    if (!activeTrip) return;
+    const { id: tripId, offerId } = activeTrip;
+    showIfInBackground(buildTripAlertNotification({ type: 'confirmed', tripId, offerId }));
+  }
+
   function updateUnsentNotification() {
     const { isEmpty, isStalled } = backlog.getSnapshot();
     if (isEmpty) cancelNotification(UNSENT_UPDATES_NOTIFICATION.id);
@@ -81,6 +90,7 @@ export function createNotifier({
   /** Called once storage is loaded, so that a restart does not announce a stored offer or alert again. */
   function watchState() {
     openOfferId.subscribe(updateOfferNotification);
+    activeOfferId.subscribe(announceActiveTrip);
     latestAlert.subscribe(updateTripAlertNotification);
     backlog.subscribe(updateUnsentNotification);
     hasStorageError.subscribe(announceStorageError);

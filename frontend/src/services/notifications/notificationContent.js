@@ -1,6 +1,7 @@
 // Notifications show on a locked screen, so none holds a passenger's name, an address or a message's text.
 
 const TRIP_ALERT_TITLES = {
+  confirmed: 'Your trip is confirmed',
   changed: 'Your trip changed',
   cancelled: 'Your trip was cancelled',
   unassigned: 'Dispatch took your trip back',

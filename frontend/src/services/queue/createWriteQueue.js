@@ -7,6 +7,10 @@ import { ServiceError } from '../core/errors.js';
 import { QUERY_KEYS } from '../storage/queryKeys.js';
 import { createQueue } from './createQueue.js';
 
+// These fixes are real work, after a failed shift start or a clock that was set forward. Their batch is kept
+// as failed so that the driver is told.
+const BATCH_FAILURE_CODES = ['unknown-shift', 'future-dated'];
+
 /**
  * The server refuses the decline of an offer that it holds as accepted, which happens when the response
  * to Accept was lost. The driver never saw that trip start, so the decline hands it back.
@@ -22,12 +26,16 @@ async function postDeclineOrHandBack(client, decline) {
 
 /** The queue of shift starts and ends, declines, trip events, fixes and the deletion request. */
 export function createWriteQueue({ storage, clock, sessionClient, serverState, queryStorage }) {
-  /** Fixes of a shift whose start failed are kept as failed, since they become valid if it is retried. */
   async function handleBatchResponse(response) {
-    if (response.rejectedFixes.some(({ code }) => code === 'unknown-shift')) {
-      throw new ServiceError('unknown-shift', "The server has no shift with the batch's shiftId", {
-        isPermanent: true,
-      });
+    const rejection = response.rejectedFixes.find(({ code }) => BATCH_FAILURE_CODES.includes(code));
+    if (rejection) {
+      throw new ServiceError(
+        rejection.code,
+        `Fix '${rejection.id}' was rejected with code '${rejection.code}'`,
+        {
+          isPermanent: true,
+        },
+      );
     }
     await serverState.refreshIfOutdated(response);
   }

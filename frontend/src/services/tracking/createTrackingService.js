@@ -14,7 +14,7 @@ function buildLastPosition(shiftId, position, lastFix) {
     headingDeg,
     accuracyM,
     atMs,
-    lastFixAtMs: lastFix?.shiftId === shiftId ? lastFix.atMs : atMs,
+    lastFixAtMs: lastFix?.shiftId === shiftId ? lastFix.atMs : null,
   };
 }
 

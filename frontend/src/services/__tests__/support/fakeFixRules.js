@@ -14,6 +14,8 @@ export function getFixRejectionCode(fix, { shifts, trips }, nowMs) {
 }
 
 export function deleteFixesAfterShift(fixes, shift) {
-  const lateFixes = fixes.filter((fix) => fix.shiftId === shift.id && isAfterShift(fix, shift));
+  const lateFixes = fixes.filter(
+    (fix) => fix.shiftId === shift.id && fix.tripId === null && isAfterShift(fix, shift),
+  );
   lateFixes.forEach((fix) => fixes.splice(fixes.indexOf(fix), 1));
 }

@@ -39,7 +39,8 @@ describe.each([
   test('does not hold back the items after it', async () => {
     const harness = await startHarness();
 
-    expect(harness.server.account.trips[0].status).toBe('on_board');
+    const eventTypes = harness.server.account.trips[0].events.map(({ type }) => type);
+    expect(eventTypes).toEqual(['accepted', 'arrived', 'on_board']);
     expect(harness.getSyncStatus()).toMatchObject({ waitingCount: 0, failedCount: 1 });
   });
 

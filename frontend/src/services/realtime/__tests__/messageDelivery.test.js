@@ -120,3 +120,22 @@ test('an unacknowledged message does not delay a milestone', async () => {
 
   expect(harness.server.account.trips[0].status).toBe('arrived');
 });
+
+test('a message lost in a coverage gap is sent again without a tap on Retry', async () => {
+  const harness = await startWithUnacknowledgedMessage();
+  harness.server.dropNextRequest('POST /trips/{id}/events');
+  await harness.recordEvent('arrived');
+
+  await harness.advanceTime(10_000);
+
+  expect(getServerBodies(harness)).toEqual(['Running late']);
+});
+
+test('a missing ack opens a new socket', async () => {
+  const harness = await startWithUnacknowledgedMessage();
+  const initialPresenceCount = harness.server.getSocketPayloads('presence').length;
+
+  await harness.advanceTime(10_000);
+
+  expect(harness.server.getSocketPayloads('presence')).toHaveLength(initialPresenceCount + 1);
+});

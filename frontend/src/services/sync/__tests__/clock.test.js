@@ -76,3 +76,29 @@ test('an offline reply from a slow phone is dated after the message and keeps it
     { sender: 'driver', sentAt: formatTimestamp(START_TIME_MS + 5_000) },
   ]);
 });
+
+test.each([
+  ['a correct clock is set back an hour', 0, -3_600_000],
+  ['a clock that is an hour fast is corrected', 3_600_000, 0],
+  ['a clock that is an hour slow is corrected', -3_600_000, 0],
+])('a fix has the true time after %s without a network', async (_description, offsetMs, nextOffsetMs) => {
+  const harness = await startWithPhoneClockOffset(offsetMs);
+  await harness.setNetworkConnected(false);
+  harness.device.clock.setOffsetMs(nextOffsetMs);
+  await harness.emitSample();
+
+  await harness.setNetworkConnected(true);
+
+  expect(harness.server.account.fixes).toMatchObject([{ at: formatTimestamp(START_TIME_MS) }]);
+});
+
+test('fixes recorded after the clock was set forward are kept as failed', async () => {
+  const harness = await startWithPhoneClockOffset(0);
+  await harness.setNetworkConnected(false);
+  harness.device.clock.setOffsetMs(3_600_000);
+  await harness.emitSample();
+
+  await harness.setNetworkConnected(true);
+
+  expect(harness.getPendingUpdates()).toMatchObject([{ type: 'fixes', errorCode: 'future-dated' }]);
+});

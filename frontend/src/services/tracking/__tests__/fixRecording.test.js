@@ -152,5 +152,17 @@ test('a fix delivered while the secure store throws is uploaded by the next cycl
 
   await harness.advanceTime(MAX_RETRY_DELAY_MS);
 
+  expect(harness.getAuth().status).toBe('signedIn');
+  expect(harness.server.account.fixes).toHaveLength(1);
+});
+
+test('one secure store error in the delivery that starts the app loses neither the fix nor the session', async () => {
+  const harness = await startOnShift();
+  await harness.setAppState('background');
+  harness.device.secureStore.failNextCall('getItem');
+
+  await Promise.all([harness.startApp(), harness.emitSample()]);
+
+  expect(harness.getAuth().status).toBe('signedIn');
   expect(harness.server.account.fixes).toHaveLength(1);
 });

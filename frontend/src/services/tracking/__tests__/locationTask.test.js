@@ -55,14 +55,16 @@ test('a sample delivered after going offline is not recorded', async () => {
   expect(harness.services.tracking.lastPosition.getSnapshot()).toBeNull();
 });
 
-test('a task that runs without a shift stores nothing and stops itself', async () => {
+test('a task that runs without a shift stores and sends nothing, and stops itself', async () => {
   const harness = await startSignedIn({ appState: 'background' });
   await harness.device.location.startUpdates();
   const initialByteCount = harness.device.storage.getWrittenByteCount();
+  harness.server.requests.length = 0;
 
   await harness.emitSample();
 
   expect(harness.device.storage.getWrittenByteCount()).toBe(initialByteCount);
+  expect(harness.server.requests).toEqual([]);
   expect(getTaskState(harness)).toEqual(STOPPED);
 });
 
