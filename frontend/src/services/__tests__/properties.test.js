@@ -76,6 +76,7 @@ test.each([
   'delayed-response',
   'server-error',
   'lost-ack',
+  'lost-coverage',
 ])("at least 1 schedule in 20 reaches '%s'", async (state) => {
   const results = await getSampleResults();
 

@@ -1,8 +1,8 @@
 import { isTripActive } from '../../../utils/tripRules.js';
-import { getRecentTrips } from '../../state/createDriverState.js';
 
-/** Each stage and wait adds an event, and an ended trip is past them all. */
-const getProgress = (trip) => (isTripActive(trip) ? trip.events.length : Infinity);
+/** An offer has no events, each stage and wait adds one, and an ended trip is past them all. */
+const getProgress = (trip) =>
+  trip.events.length === 0 || isTripActive(trip) ? trip.events.length : Infinity;
 
 function isFirstDriverSignedIn({ auth, account }) {
   return auth.store.getSnapshot().status === 'signedIn' && account.getDriver().username === 'maria';
@@ -18,7 +18,8 @@ export function createScreenLog({ device, getTimestamp }) {
 
   function recordStages(services) {
     if (!isFirstDriverSignedIn(services)) return;
-    for (const trip of getRecentTrips(services.driverState.getSnapshot())) {
+    const { offer, activeTrip, lastEndedTrip } = services.driverState.getSnapshot();
+    for (const trip of [offer, activeTrip, lastEndedTrip].filter(Boolean)) {
       if (getProgress(trip) < progressByOfferId.get(trip.offerId)) {
         stageRegressions.push({ at: getTimestamp(), offerId: trip.offerId, status: trip.status });
       }

@@ -4,9 +4,9 @@ const SERVER_ERROR_RESPONSE = { status: 500, data: { code: 'internal-error', mes
 
 const buildNetworkError = (config) => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-/** Sends a request to the fake server, with the 'request' fault that is due. */
+/** Sends a request to the fake server, with the fault that is due for its last path segment or any 'request'. */
 export async function sendFaultyRequest({ server, faults }, config) {
-  const fault = faults.takeFault('request');
+  const fault = faults.takeFault(config.url.split('/').at(-1)) ?? faults.takeFault('request');
   switch (fault?.type) {
     case 'lost-request':
       throw buildNetworkError(config);
@@ -14,6 +14,10 @@ export async function sendFaultyRequest({ server, faults }, config) {
       throw new AxiosError('Request failed', undefined, config, null, SERVER_ERROR_RESPONSE);
     case 'lost-response':
       await Promise.allSettled([server.httpAdapter(config)]);
+      throw buildNetworkError(config);
+    case 'lost-coverage':
+      await Promise.allSettled([server.httpAdapter(config)]);
+      server.setReachable(false);
       throw buildNetworkError(config);
     case 'delayed-request':
       // The phone times out, and the request reaches the server after later ones.

@@ -63,8 +63,11 @@ const stepArbitrary = fc.record({
   eventDelayMicrotaskCount: fc.nat(120),
   fault: fc.oneof(
     { withCrossShrink: true },
-    { weight: 9, arbitrary: fc.constant(null) },
-    { weight: 7, arbitrary: buildFault('request', REQUEST_FAULT_TYPES, 1) },
+    { weight: 12, arbitrary: fc.constant(null) },
+    { weight: 6, arbitrary: buildFault('request', REQUEST_FAULT_TYPES, 1) },
+    // These two requests are few among the uploads, and the queue does not order them.
+    { weight: 1, arbitrary: buildFault('accept', ['lost-coverage', 'delayed-response'], 1) },
+    { weight: 1, arbitrary: buildFault('state', ['delayed-response'], 1) },
     { weight: 2, arbitrary: buildFault('process', ['restart'], 24) },
     { weight: 1, arbitrary: buildFault('storage', ['storage-error'], 8) },
     { weight: 1, arbitrary: buildFault('message', ['lost-message', 'lost-ack'], 2) },
