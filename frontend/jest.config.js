@@ -34,4 +34,6 @@ const ALL_TESTS = '<rootDir>/frontend/**/*.test.js';
 
 export default {
   projects: [createPlatformProject('android', [ALL_TESTS]), createPlatformProject('ios', [PLATFORM_TESTS])],
+  // With an empty cache, a file's first render also compiles the React Native modules that load lazily.
+  testTimeout: 60_000,
 };

@@ -5,9 +5,6 @@ import { SAMPLE_PNG_URI } from '../../../dev/fakes/fakeFiles.js';
 import App from '../../App.js';
 import { waitForIdle } from '../services/__tests__/support/createHarness.js';
 
-// With an empty cache, a file's first render also compiles the React Native modules that load lazily.
-jest.setTimeout(60_000);
-
 const FAKE_DEVICE_VIEWS = {
   TripMap: () => null,
   KeepAwake: () => null,
