@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, Literal, TypeVar
 
-from sqlalchemy import DateTime, Double, Enum, MetaData, Text
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -66,6 +66,14 @@ async def open_transaction(session_factory: SessionFactory) -> AsyncIterator[Asy
         await session.commit()
 
 
+@asynccontextmanager
+async def open_autocommit_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """Commit each statement on its own, which saves the round trips of BEGIN and COMMIT."""
+    async with session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session
+
+
 async def get_row(session: AsyncSession, model: type[ModelT], row_id: object) -> ModelT:
     row = await session.get(model, row_id)
     if row is None:
@@ -79,6 +87,11 @@ async def lock_row(session: AsyncSession, model: type[ModelT], row_id: object) -
     if row is None:
         raise NotFoundError(model.__name__, row_id)
     return row
+
+
+async def lock_key(session: AsyncSession, key: str) -> None:
+    """Lock `key` until the transaction ends, for an invariant that has no row to lock."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))
 
 
 async def insert_if_absent(session: AsyncSession, model: type[ModelT], values: Mapping[str, Any]) -> bool:

@@ -1,16 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.models import AuthSession
 from curbline.auth.service import authenticate_token
 from curbline.auth.tokens import decode_token
 from curbline.core.context import AppContext
-from curbline.core.database import get_row
+from curbline.core.database import get_row, open_autocommit_session
 from curbline.core.errors import AccountInactiveError, UnauthorizedError
 from curbline.drivers.models import Driver
 from curbline.realtime.registry import DriverSocket, SocketRegistry
+
+SELECT_AUTH_SESSION_ID = select(AuthSession.id).where(AuthSession.driver_id == bindparam("driver_id"))
 
 
 class SocketRevokedError(UnauthorizedError):
@@ -32,7 +34,7 @@ async def authenticate_socket(
     try:
         while registry.find_socket(socket_id) is not socket:
             registry.add_socket(socket)
-            async with context.session_factory() as session:
+            async with open_autocommit_session(context.session_factory) as session:
                 await authenticate_token(session, access_token, "access", jwt_secret)
     except BaseException:
         registry.remove_socket(socket_id)
@@ -41,7 +43,7 @@ async def authenticate_socket(
 
 
 async def find_auth_session_id(session: AsyncSession, driver_id: str) -> UUID | None:
-    return await session.scalar(select(AuthSession.id).where(AuthSession.driver_id == driver_id))
+    return await session.scalar(SELECT_AUTH_SESSION_ID, {"driver_id": driver_id})
 
 
 async def validate_auth_session(session: AsyncSession, socket: DriverSocket) -> None:

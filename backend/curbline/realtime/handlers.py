@@ -1,13 +1,11 @@
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from time import monotonic
 
 import socketio
-from sqlalchemy import update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import bindparam, update
 
 from curbline.core.context import AppContext
-from curbline.core.database import open_transaction
+from curbline.core.database import open_autocommit_session, open_transaction
 from curbline.core.errors import InternalServerError, InvalidFieldError, ServiceUnavailableError
 from curbline.core.failures import report_failure
 from curbline.locations.models import TrackingState
@@ -19,7 +17,16 @@ from curbline.realtime.schemas import Presence, parse_access_token, parse_payloa
 from curbline.workflows.messages import send_driver_message
 
 # When the whole fleet reconnects, the rest of the connection pool stays free for HTTP requests.
-MAX_CONCURRENT_TRANSACTIONS = 8
+MAX_CONCURRENT_HANDSHAKES = 5
+MAX_CONCURRENT_EVENTS = 6
+# A socket that waits 45 s fails its first ping. Refusing earlier keeps a backlog from expiring them all.
+MAX_HANDSHAKE_WAIT_SECONDS = 30
+
+UPDATE_APP_STATE = (
+    update(TrackingState)
+    .where(TrackingState.driver_id == bindparam("socket_driver_id"))
+    .execution_options(dml_strategy="core_only")
+)
 
 Ack = dict[str, object]
 
@@ -38,11 +45,16 @@ class SocketHandlers:
     def __init__(self, context: AppContext, registry: SocketRegistry) -> None:
         self._context = context
         self._registry = registry
-        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_TRANSACTIONS)
+        # A socket reads no pong while its handler waits, so events must not queue behind handshakes.
+        self._handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKES)
+        self._event_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EVENTS)
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
+        deadline_seconds = monotonic() + MAX_HANDSHAKE_WAIT_SECONDS
         try:
-            async with self._semaphore:
+            async with self._handshake_semaphore:
+                if monotonic() > deadline_seconds:
+                    raise ServiceUnavailableError
                 await authenticate_socket(self._context, self._registry, socket_id, parse_access_token(auth))
         except Exception as error:
             body = build_error_body(error)
@@ -54,7 +66,8 @@ class SocketHandlers:
     async def handle_message_send(self, socket_id: str, *arguments: object) -> Ack:
         try:
             socket = self._get_socket(socket_id)
-            async with self._open_authenticated_transaction(socket) as session:
+            async with self._event_semaphore, open_transaction(self._context.session_factory) as session:
+                await validate_auth_session(session, socket)
                 request = parse_payload(DriverMessageCreate, arguments)
                 message = await send_driver_message(session, socket.driver_id, request, self._context.clock())
                 # A revocation can have committed while this transaction waited for the driver's lock.
@@ -67,11 +80,14 @@ class SocketHandlers:
         """Stores nothing off shift, when the driver has no tracking state."""
         try:
             socket = self._get_socket(socket_id)
-            async with self._open_authenticated_transaction(socket) as session:
+            app_state = parse_payload(Presence, arguments).app_state
+            async with (
+                self._event_semaphore,
+                open_autocommit_session(self._context.session_factory) as session,
+            ):
+                await validate_auth_session(session, socket)
                 await session.execute(
-                    update(TrackingState)
-                    .where(TrackingState.driver_id == socket.driver_id)
-                    .values(app_state=parse_payload(Presence, arguments).app_state)
+                    UPDATE_APP_STATE, {"socket_driver_id": socket.driver_id, "app_state": app_state}
                 )
             return {}
         except Exception as error:
@@ -87,9 +103,3 @@ class SocketHandlers:
         if socket is None:
             raise SocketRevokedError
         return socket
-
-    @asynccontextmanager
-    async def _open_authenticated_transaction(self, socket: DriverSocket) -> AsyncIterator[AsyncSession]:
-        async with self._semaphore, open_transaction(self._context.session_factory) as session:
-            await validate_auth_session(session, socket)
-            yield session

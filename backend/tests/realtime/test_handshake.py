@@ -2,6 +2,7 @@ import pytest
 
 from curbline.auth.tokens import TOKEN_LIFETIME_SECONDS
 from curbline.main import create_app
+from curbline.realtime import handlers
 from tests.support.actions import deactivate_driver, parse_error, post_json
 from tests.support.sockets import get_handshake_result, serve_app
 
@@ -61,3 +62,9 @@ async def test_polling_transport_returns_404(anonymous_client):
     response = await anonymous_client.get("/socket.io/?EIO=4&transport=polling")
 
     assert parse_error(response) == (404, "not-found")
+
+
+async def test_handshake_past_its_deadline_is_refused_as_unavailable(server_url, driver, monkeypatch):
+    monkeypatch.setattr(handlers, "MAX_HANDSHAKE_WAIT_SECONDS", -1)
+
+    assert await get_handshake_result(server_url, {"token": driver.access_token}) == "service-unavailable"
