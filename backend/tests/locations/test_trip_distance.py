@@ -1,7 +1,9 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
+from curbline.outbox.models import OutboxItem
 from tests.support.actions import (
     cancel_trip,
     get_dispatch_trip,
@@ -116,3 +118,14 @@ async def test_late_completion_extends_distance_past_cancellation(
     await record_events(driver, active_trip, arrived=0, on_board=0, completed=200)
 
     assert await get_distance_m(driver, active_trip) == 2000
+
+
+async def test_corrected_distance_enqueues_webhook(session_factory, driver, active_trip, clock):
+    await record_events(driver, active_trip, arrived=0, on_board=0, completed=200)
+    clock.advance_time(hours=1)
+
+    await upload_fixes(driver, *build_trip_fixes(active_trip, 0, 200))
+
+    async with session_factory() as session:
+        [payload] = await session.scalars(select(OutboxItem.payload).where(OutboxItem.created_at == clock()))
+    assert (payload["type"], payload["data"]["tripId"]) == ("trip.updated", active_trip["id"])
