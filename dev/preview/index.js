@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+// view-shot imports this on first use, which would fail while the browser is offline.
+import 'html2canvas-pro';
 import { captureRef } from 'react-native-view-shot';
 
 import App from '../../frontend/App.js';

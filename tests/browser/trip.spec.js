@@ -44,17 +44,20 @@ test('stages recorded without a network reach dispatch once it returns', async (
   expect(events.map((event) => event.type)).toEqual(['accepted', 'arrived', 'on_board', 'completed']);
 });
 
-test("the passenger's signature reaches dispatch as a PNG", async ({
+test('a signature drawn without a network reaches dispatch as a PNG', async ({
   phone,
   dispatchPage,
   driver,
   dispatch,
 }) => {
   const tripId = await startTrip({ phone, dispatchPage, driver }, 'Wheelchair and signature');
+  await phone.context().setOffline(true);
   await pressStageButtons(phone);
-
   await drawSignature(phone);
   await pressButton(phone, 'Save and complete');
+  await expect(getVisibleText(phone, 'Online–Available')).toBeVisible();
+
+  await phone.context().setOffline(false);
 
   await expect(getTripCard(dispatchPage, tripId).getByRole('link', { name: 'Signature' })).toBeVisible();
   await expect(async () => {
