@@ -73,10 +73,6 @@ def is_moving(point: TrackPoint) -> bool:
     return point.speed_mps is not None and point.speed_mps > drift_speed_mps
 
 
-def get_drift_radius_m(anchor: TrackPoint, point: TrackPoint) -> float:
-    return max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * (anchor.accuracy_m + point.accuracy_m))
-
-
 def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:
     """Sum the steps between `points`, whose times increase, wherever the vehicle has moved.
 
@@ -88,10 +84,16 @@ def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:
         return 0
     total_m = 0.0
     anchor = track[0]
+    # The reported accuracy fluctuates faster than the error, so the worst since the anchor applies.
+    worst_accuracy_m = 0.0
     for previous, point in pairwise(track):
-        step_m = get_distance_m(anchor, point)
+        worst_accuracy_m = max(worst_accuracy_m, point.accuracy_m)
+        drift_radius_m = DRIFT_RADIUS_PER_ACCURACY * (anchor.accuracy_m + worst_accuracy_m)
         has_speed = is_moving(previous) or is_moving(point)
-        if step_m > (MIN_MOVING_STEP_M if has_speed else get_drift_radius_m(anchor, point)):
+        min_step_m = MIN_MOVING_STEP_M if has_speed else max(MIN_DRIFT_RADIUS_M, drift_radius_m)
+        step_m = get_distance_m(anchor, point)
+        if step_m > min_step_m:
             total_m += step_m
             anchor = point
+            worst_accuracy_m = 0
     return total_m

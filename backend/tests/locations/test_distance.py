@@ -76,6 +76,12 @@ def test_false_speeds_at_poor_accuracy_add_nothing():
     assert measure_sampled_distance_m(points) == 0
 
 
+def test_drift_with_one_optimistic_accuracy_adds_nothing():
+    points = [build_point(0), build_point(15, north_m=40, accuracy_m=60), build_point(30, north_m=80)]
+
+    assert measure_driven_distance_m(points) == 0
+
+
 def test_false_speed_without_displacement_adds_nothing():
     points = [build_point(0, speed_mps=0), build_point(15, north_m=12, speed_mps=4)]
 
