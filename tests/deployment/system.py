@@ -4,6 +4,7 @@ import asyncio
 import os
 import shutil
 import subprocess
+import sys
 import sysconfig
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
@@ -43,8 +44,16 @@ class System:
     def run_cli(self, *arguments):
         """Return what the `curbline` command prints."""
         return subprocess.check_output(
-            ["curbline", *arguments], env=self.environment, text=True, timeout=TIMEOUT_SECONDS
+            build_script_command("curbline", *arguments),
+            env=self.environment,
+            text=True,
+            timeout=TIMEOUT_SECONDS,
         ).strip()
+
+
+def build_script_command(script_name, *arguments):
+    """Name the interpreter: `poetry -C backend install` writes shebang lines relative to backend/."""
+    return [sys.executable, os.path.join(sysconfig.get_path("scripts"), script_name), *arguments]
 
 
 def create_redis_process(directory, port):
@@ -55,12 +64,13 @@ def create_redis_process(directory, port):
 
 
 def create_api_process(environment, port):
-    command = [*API_COMMAND.split(), "--host", LOOPBACK_HOST, "--port", str(port)]
+    command = build_script_command(*API_COMMAND.split(), "--host", LOOPBACK_HOST, "--port", str(port))
     return ServerProcess(f"API on port {port}", command, lambda: is_port_open(port), env=environment)
 
 
 def create_celery_process(environment, subcommand):
-    return ServerProcess(subcommand, ["celery", "-A", "curbline.worker", subcommand], env=environment)
+    command = build_script_command("celery", "-A", "curbline.worker", subcommand)
+    return ServerProcess(subcommand, command, env=environment)
 
 
 @contextmanager

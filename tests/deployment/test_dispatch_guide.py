@@ -1,12 +1,15 @@
 import re
+import shlex
 import subprocess
 from pathlib import Path
 
 import pytest
 
+from deployment.system import build_script_command
 from dev.processes.polling import TIMEOUT_SECONDS
 
 GUIDE_PATH = Path(__file__).parents[2] / "docs" / "dispatch-guide.md"
+CURBLINE_FUNCTION = f'curbline() {{ {shlex.join(build_script_command("curbline"))} "$@"; }}\n'
 
 
 def read_code_blocks(language):
@@ -25,7 +28,7 @@ async def shell_environment(system):
 
 def test_guide_commands_print_the_documented_output(shell_environment, tmp_path):
     result = subprocess.run(
-        ["bash", "-euo", "pipefail", "-c", read_code_blocks("sh")],
+        ["bash", "-euo", "pipefail", "-c", CURBLINE_FUNCTION + read_code_blocks("sh")],
         env=shell_environment,
         cwd=tmp_path,
         stdout=subprocess.PIPE,
