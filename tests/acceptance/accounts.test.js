@@ -1,8 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { advanceTime, MINUTE_MS, server, startPhone } from './support/environment.js';
 import { startOnShift, startSignedIn } from './support/scenarios.js';
-import { findButton, findText, pressButton, pressTab } from './support/screenSteps.js';
+import { findButton, findText, moveAppToBackground, pressButton, pressTab } from './support/screenSteps.js';
 import { listFixTimesMs } from './support/serverRecords.js';
 
 test('check 11: deactivation stops tracking, removes the notification and shows Sign-in', async () => {
@@ -31,8 +29,7 @@ test('check 12: a confirmed deletion request is recorded and acknowledged', asyn
 test('an account-inactive response stops the background task while the socket is down', async () => {
   const { driver, phone } = await startOnShift();
   await phone.blockSocket();
-  phone.device.appState.setState('background');
-  await screen.unmount();
+  await moveAppToBackground(phone);
 
   await server.dispatch.deactivateDriver(driver.id);
   await advanceTime(MINUTE_MS, { areTimersFrozen: true });

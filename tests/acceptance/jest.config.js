@@ -6,6 +6,4 @@ export default {
   projects: ['android', 'ios'].map((platform) => createPlatformProject(platform, [ACCEPTANCE_TESTS])),
   // Each worker also keeps a server and PostgreSQL busy.
   maxWorkers: '50%',
-  // Without Jest's cache, the first render of a file transpiles React Native.
-  testTimeout: 300_000,
 };

@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { FRESH_INSTALL_PERMISSIONS } from '../../dev/fakes/fakePermissions.js';
 import { advanceTime, MINUTE_MS, SECOND_MS, server, START_TIME_MS } from './support/environment.js';
 import { startOnShift, startSignedIn, startSignedOut } from './support/scenarios.js';
-import { findText, pressButton, signIn } from './support/screenSteps.js';
+import { findText, moveAppToBackground, pressButton, signIn } from './support/screenSteps.js';
 import { listFixTimesMs } from './support/serverRecords.js';
 
 const SHIFT_NOTIFICATION = { body: 'On shift – location is being shared with dispatch' };
@@ -49,8 +47,7 @@ test('check 3: GO ONLINE shows the status and the notification, and sends a fix 
 test('check 4: fixes keep arriving and the notification remains in the background', async () => {
   const { driver, phone } = await startOnShift();
 
-  phone.device.appState.setState('background');
-  await screen.unmount();
+  await moveAppToBackground(phone);
   await advanceTime(3 * MINUTE_MS, { areTimersFrozen: true });
 
   expect(await listFixOffsetsSeconds(driver)).toEqual([5, 65, 125]);

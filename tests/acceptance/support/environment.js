@@ -14,6 +14,9 @@ const SAMPLE_INTERVAL_MS = 5 * SECOND_MS;
 export let server;
 const phones = [];
 
+// Without Jest's cache, the first render in a file transpiles React Native.
+jest.setTimeout(10 * MINUTE_MS);
+
 beforeAll(async () => {
   server = await startTestServer();
 });

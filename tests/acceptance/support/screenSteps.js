@@ -5,17 +5,23 @@ import { COOLDOWN_MS } from '../../../frontend/src/hooks/useCooldown.js';
 import { advanceTime, waitForNetworkIdle } from './environment.js';
 import { waitUntil } from './waitUntil.js';
 
+/** A failing query formats the whole tree, so polling starts only when no response is pending. */
+async function findElement(query) {
+  await waitForNetworkIdle();
+  return waitUntil(query);
+}
+
 export function findText(text) {
-  return waitUntil(() => screen.getByText(text));
+  return findElement(() => screen.getByText(text));
 }
 
 export function findButton(name) {
-  return waitUntil(() => screen.getByRole('button', { name }));
+  return findElement(() => screen.getByRole('button', { name }));
 }
 
 /** Presses the control once it is enabled, and waits for the requests that the press starts. */
 async function pressControl(role, name) {
-  await fireEvent.press(await waitUntil(() => screen.getByRole(role, { name, disabled: false })));
+  await fireEvent.press(await findElement(() => screen.getByRole(role, { name, disabled: false })));
   await waitForNetworkIdle();
 }
 
@@ -40,4 +46,10 @@ export async function boardPassenger() {
   await advanceTime(COOLDOWN_MS);
   await pressButton('Passenger on board');
   await advanceTime(COOLDOWN_MS);
+}
+
+/** Also unmounts every screen, as Android does when it destroys the activity. */
+export async function moveAppToBackground(phone) {
+  phone.device.appState.setState('background');
+  await screen.unmount();
 }
