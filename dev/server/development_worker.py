@@ -1,5 +1,7 @@
 """Runs the real Celery worker and beat on the development broker."""
 
+from concurrent.futures import ProcessPoolExecutor
+
 from curbline.jobs.celery_app import create_celery_app
 from curbline.jobs.settings import WorkerSettings
 from dev.server.broker import build_broker_url, reset_broker
@@ -7,7 +9,9 @@ from dev.server.database import get_database_url
 
 if __name__ == "__main__":
     database_url = get_database_url()
-    reset_broker(database_url)
+    # Kombu keeps its connection pool for the life of a process, and the forked beat would share it.
+    with ProcessPoolExecutor(max_workers=1) as executor:
+        executor.submit(reset_broker, database_url).result()
     settings = WorkerSettings(
         database_url=database_url,
         celery_broker_url=build_broker_url(database_url),
