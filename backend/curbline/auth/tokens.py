@@ -60,7 +60,8 @@ def decode_token(token: str, jwt_secret: SecretStr) -> TokenClaims:
             options={"verify_exp": False, "verify_aud": False},
         )
         return TokenClaims.model_validate(payload)
-    except (JOSEError, ValueError):
+    # The header is parsed before the signature is checked, and deeply nested JSON raises RecursionError.
+    except (JOSEError, ValueError, RecursionError):
         raise UnauthorizedError(
             "invalid-token", "The token is malformed or its signature is invalid"
         ) from None

@@ -24,15 +24,17 @@ def get_distance_m(start: Position, end: Position) -> float:
     return 2 * EARTH_RADIUS_M * asin(sqrt(min(haversine, 1.0)))
 
 
+def build_haversine_expression(from_degrees: Degrees, to_degrees: Degrees) -> ColumnElement[float]:
+    """Uses the cosine, because PostgreSQL raises when the squared sine of a tiny angle underflows."""
+    return (1 - func.cosd(type_coerce(to_degrees, Double) - from_degrees, type_=Double)) * 0.5
+
+
 def build_distance_m_expression(
     from_lat: Degrees, from_lng: Degrees, to_lat: Degrees, to_lng: Degrees
 ) -> ColumnElement[float]:
     """Return `get_distance_m` as SQL, so that a query can sort by it."""
-    from_phi, from_lambda, to_phi, to_lambda = (
-        func.radians(degrees, type_=Double) for degrees in (from_lat, from_lng, to_lat, to_lng)
-    )
-    latitude_term = func.power(func.sin((to_phi - from_phi) * 0.5), 2)
-    longitude_term = func.power(func.sin((to_lambda - from_lambda) * 0.5), 2)
-    haversine = latitude_term + func.cos(from_phi) * func.cos(to_phi) * longitude_term
+    latitude_term = build_haversine_expression(from_lat, to_lat)
+    longitude_term = build_haversine_expression(from_lng, to_lng)
+    haversine = latitude_term + func.cosd(from_lat) * func.cosd(to_lat) * longitude_term
     # Rounding can take the haversine of antipodal points above 1, where asin raises.
     return type_coerce(2 * EARTH_RADIUS_M * func.asin(func.sqrt(func.least(haversine, 1.0))), Double[float]())

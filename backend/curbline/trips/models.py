@@ -108,7 +108,8 @@ class Offer(Base):
     needs_review: Mapped[bool] = mapped_column(default=False)
     vehicle_id: Mapped[str | None] = mapped_column(ForeignKey("vehicles.id"))
     vehicle_plate: Mapped[str | None]
-    distance_m: Mapped[int | None]
+    # Faulty fixes can add up to more than 32 bits, which must not fail the completion.
+    distance_m: Mapped[int | None] = mapped_column(BigInteger)
     signature_status: Mapped[SignatureStatus | None]
 
     trip: Mapped[Trip] = relationship(lazy="joined", innerjoin=True)

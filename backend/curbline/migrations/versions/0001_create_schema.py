@@ -283,7 +283,7 @@ def upgrade() -> None:
         sa.Column("needs_review", sa.Boolean(), nullable=False),
         sa.Column("vehicle_id", sa.Text(), nullable=True),
         sa.Column("vehicle_plate", sa.Text(), nullable=True),
-        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("distance_m", sa.BigInteger(), nullable=True),
         sa.Column(
             "signature_status",
             sa.Enum("signed", "unable", "declined", native_enum=False, create_constraint=True, length=32),
