@@ -2,17 +2,17 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 
-from curbline.api.dependencies import Context, DriverId, Now, Session
+from curbline.api.dependencies import BearerCredentials, Context, Now, Session, get_bearer_token
 from curbline.api.errors import describe_errors
 from curbline.auth.hashing import verify_password
 from curbline.auth.rate_limit import enforce_sign_in_limit, record_sign_in_failure
 from curbline.auth.schemas import LoginRequest, RefreshRequest, TokenResponse
-from curbline.auth.service import replace_auth_session, revoke_auth_session
+from curbline.auth.service import replace_auth_session
 from curbline.auth.tokens import issue_tokens
 from curbline.core.database import open_transaction
 from curbline.core.errors import UnauthorizedError
 from curbline.drivers.service import find_driver_by_login, lock_active_driver
-from curbline.workflows.auth_sessions import refresh_auth_session
+from curbline.workflows.auth_sessions import end_auth_session, refresh_auth_session
 
 router = APIRouter(prefix="/auth")
 
@@ -54,6 +54,5 @@ async def refresh_tokens(body: RefreshRequest, session: Session, context: Contex
 
 
 @router.post("/logout", status_code=204)
-async def sign_out_driver(driver_id: DriverId, session: Session) -> None:
-    await lock_active_driver(session, driver_id)
-    await revoke_auth_session(session, driver_id)
+async def sign_out_driver(credentials: BearerCredentials, session: Session, context: Context) -> None:
+    await end_auth_session(session, get_bearer_token(credentials), context.settings.jwt_secret)
