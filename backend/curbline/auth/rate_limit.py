@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.hashing import compute_digest
 from curbline.auth.models import SignInFailure
+from curbline.core.database import lock_key
 from curbline.core.errors import TooManyAttemptsError
 from curbline.drivers.models import Driver
 
@@ -16,7 +17,7 @@ MAX_FAILURES_PER_SOURCE = 100
 
 async def enforce_sign_in_limit(session: AsyncSession, username: str, source: str, now: datetime) -> None:
     """Raise when a limit is reached. Locks `source`, so that parallel attempts count one by one."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(source))))
+    await lock_key(session, source)
     source_failures = list(
         await session.scalars(
             select(SignInFailure)

@@ -8,7 +8,14 @@ from curbline.auth.hashing import hash_password, verify_password
 from curbline.auth.password_codes import revoke_password_codes
 from curbline.auth.passwords import invite_driver, set_password_hash
 from curbline.auth.service import revoke_auth_session
-from curbline.core.database import assign_columns, get_row, has_column_values, insert_if_absent, lock_row
+from curbline.core.database import (
+    assign_columns,
+    get_row,
+    has_column_values,
+    insert_if_absent,
+    lock_key,
+    lock_row,
+)
 from curbline.core.errors import ConflictError, IdConflictError, InvalidFieldError
 from curbline.drivers.models import Driver, Vehicle
 from curbline.drivers.schemas import DriverCreate, DriverUpdate
@@ -17,6 +24,12 @@ from curbline.shifts.service import find_open_shift
 from curbline.trips.offers import expire_if_overdue, find_open_offer
 from curbline.workflows.dispatch_trips import revoke_offer
 from curbline.workflows.shifts import end_shift
+
+
+async def lock_logins(session: AsyncSession, *logins: str | None) -> None:
+    """No unique index spans usernames and e-mail addresses. These locks precede the driver's row lock."""
+    for login in sorted(filter(None, logins)):
+        await lock_key(session, f"login:{login}")
 
 
 async def validate_logins_unused(session: AsyncSession, driver_id: str, *logins: str | None) -> None:
@@ -38,10 +51,11 @@ def validate_sign_in_possible(email: str | None, password_hash: str | None) -> N
 async def create_driver(
     session: AsyncSession, request: DriverCreate, jwt_secret: SecretStr, now: datetime
 ) -> Driver:
-    await get_row(session, Vehicle, request.vehicle_id)
     values = request.model_dump(exclude={"password"})
     password_hash = await hash_password(request.password) if request.password else None
     validate_sign_in_possible(request.email, password_hash)
+    await get_row(session, Vehicle, request.vehicle_id)
+    await lock_logins(session, request.username, request.email)
     is_new = await insert_if_absent(session, Driver, values | {"password_hash": password_hash})
     await validate_logins_unused(session, request.id, request.username, request.email)
     driver = await get_row(session, Driver, request.id)
@@ -60,6 +74,7 @@ async def update_driver(
 ) -> None:
     changes = request.model_dump()
     password_hash = await hash_password(changes.pop("password")) if "password" in changes else None
+    await lock_logins(session, changes.get("username"), changes.get("email"))
     driver = await lock_unerased_driver(session, driver_id)
     await validate_logins_unused(session, driver_id, changes.get("username"), changes.get("email"))
     if "vehicle_id" in changes:

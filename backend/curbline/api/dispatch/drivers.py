@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.api.dependencies import Context, Now, Session
 from curbline.api.errors import describe_errors
@@ -13,10 +14,16 @@ from curbline.workflows.schemas import DispatchDriverResponse, DriverQuery
 router = APIRouter(prefix="/drivers")
 
 
+async def release_connection(session: AsyncSession) -> None:
+    """End the key check's transaction, so that requests waiting for a password hash cannot fill the pool."""
+    await session.commit()
+
+
 @router.post("", responses=describe_errors({409: "id-conflict, login-in-use"}))
 async def create_driver(
     body: DriverCreate, session: Session, context: Context, now: Now
 ) -> DispatchDriverResponse:
+    await release_connection(session)
     await accounts.create_driver(session, body, context.settings.jwt_secret, now)
     return await fleet.load_dispatch_driver(session, body.id, now)
 
@@ -37,6 +44,7 @@ async def get_driver(driver_id: Identifier, session: Session, now: Now) -> Dispa
 async def update_driver(
     driver_id: Identifier, body: DriverUpdate, session: Session, context: Context, now: Now
 ) -> DispatchDriverResponse:
+    await release_connection(session)
     await accounts.update_driver(session, driver_id, body, context.settings.jwt_secret, now)
     return await fleet.load_dispatch_driver(session, driver_id, now)
 
