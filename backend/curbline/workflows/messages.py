@@ -14,6 +14,7 @@ from curbline.outbox.notifications import notify_driver
 from curbline.outbox.service import enqueue_webhook
 from curbline.trips.models import Offer, Trip
 from curbline.trips.offers import find_current_offer, find_latest_offer
+from curbline.workflows.accounts import lock_unerased_driver
 from curbline.workflows.driver_trips import lock_driver_offer
 
 
@@ -54,6 +55,14 @@ async def get_recipient_offer(session: AsyncSession, trip_id: str, offer_id: str
     return offer
 
 
+async def lock_recipient_offer(session: AsyncSession, trip_id: str, offer_id: str | None) -> Offer:
+    """Requires the trip's row lock."""
+    offer = await get_recipient_offer(session, trip_id, offer_id)
+    await lock_unerased_driver(session, offer.driver_id)
+    # A deactivation can have ended the offer before its driver was locked.
+    return await get_recipient_offer(session, trip_id, offer_id)
+
+
 async def send_dispatch_message(
     session: AsyncSession, trip_id: str, request: DispatchMessageCreate, now: datetime
 ) -> Message:
@@ -61,7 +70,7 @@ async def send_dispatch_message(
     values = request.model_dump(exclude_none=True) | {"trip_id": trip_id, "sender": request.channel}
     if message := await find_replayed_message(session, values):
         return message
-    offer = await get_recipient_offer(session, trip_id, request.offer_id)
+    offer = await lock_recipient_offer(session, trip_id, request.offer_id)
     if request.channel == "passenger" and offer.ended_at is not None:
         raise ThreadReadOnlyError(offer.ended_at)
     return await store_message(session, offer, values | {"sent_at": now}, now)

@@ -18,7 +18,7 @@ router = APIRouter()
 
 @router.post(
     "/trips/{trip_id}/messages",
-    responses=describe_errors({409: "id-conflict, trip-not-accepted, thread-read-only"}),
+    responses=describe_errors({409: "id-conflict, trip-not-accepted, thread-read-only, driver-erased"}),
 )
 async def create_message(
     trip_id: Identifier, body: DispatchMessageCreate, session: Session, now: Now
