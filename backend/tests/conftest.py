@@ -33,31 +33,45 @@ async def migrated_regions(database_url):
         return [row._asdict() for row in await connection.execute(select(Region))]
 
 
-@pytest.fixture
-def clock():
+@pytest.fixture(scope="module")
+def shared_clock():
     return FakeClock(START_TIME)
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
+def clock(shared_clock):
+    shared_clock.now = START_TIME
+    return shared_clock
+
+
+@pytest.fixture(scope="module")
+def settings(database_url, tmp_path_factory):
     return ApiSettings(
         database_url=database_url,
         jwt_secret="0123456789abcdef" * 2,
         public_url=actions.PUBLIC_URL,
-        upload_directory=tmp_path,
+        upload_directory=tmp_path_factory.mktemp("uploads"),
     )
 
 
+@pytest.fixture(scope="module")
+async def started_app(settings, shared_clock):
+    """Shared by a module's tests, because a new app reconnects and compiles every query again."""
+    app = create_app(settings, clock=shared_clock)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
 @pytest.fixture
-async def app(settings, clock, migrated_regions):
-    """A started app on a database that holds only what the migrations insert."""
-    app = create_app(settings, clock=clock)
-    async with open_transaction(app.state.context.session_factory) as session:
+async def app(started_app, settings, clock, migrated_regions):
+    """A started app at START_TIME, with no uploads and only the rows that the migrations insert."""
+    async with open_transaction(started_app.state.context.session_factory) as session:
         for table in reversed(Base.metadata.sorted_tables):
             await session.execute(delete(table))
         await session.execute(insert(Region), migrated_regions)
-    async with app.router.lifespan_context(app):
-        yield app
+    for path in settings.upload_directory.iterdir():
+        path.unlink()
+    return started_app
 
 
 @pytest.fixture

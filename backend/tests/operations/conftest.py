@@ -2,6 +2,10 @@ import socket
 
 import pytest
 
+from tests.support.unshared_app import started_app
+
+__all__ = ["started_app"]
+
 
 @pytest.fixture
 def unreachable_database_url():
