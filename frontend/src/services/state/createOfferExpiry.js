@@ -1,10 +1,15 @@
 import { createStore } from '../core/store.js';
 
 /** Returns the offer to show: the open one, or one that ended unanswered and is not dismissed yet. */
-export function getVisibleOffer({ shift, offer, activeTrip }, { expiredOffer, dismissedOfferId }) {
+export function getVisibleOffer(
+  { shift, offer, activeTrip, lastEndedTrip },
+  { expiredOffer, dismissedOfferId },
+) {
   const hasOpenOffer = offer !== null && offer.offerId !== expiredOffer?.offerId;
   const visibleOffer = hasOpenOffer ? offer : expiredOffer;
-  return shift && !activeTrip && visibleOffer?.offerId !== dismissedOfferId ? visibleOffer : null;
+  // After a lost response to Accept, an offer that expired on the phone can turn out to be an ended trip.
+  const isClosed = [dismissedOfferId, lastEndedTrip?.offerId].includes(visibleOffer?.offerId);
+  return shift && !activeTrip && !isClosed ? visibleOffer : null;
 }
 
 /** Remembers an offer that expired or was withdrawn, which the server's document simply omits. */

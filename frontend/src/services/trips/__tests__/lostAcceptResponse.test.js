@@ -67,3 +67,13 @@ test('a trip that is confirmed in the background posts a notification', async ()
   const titles = harness.device.notifications.getShownNotifications().map(({ title }) => title);
   expect(titles).toContain('Your trip is confirmed');
 });
+
+test('a trip that dispatch cancelled meanwhile is not also shown as an expired offer', async () => {
+  const harness = await startWithLostAcceptResponse();
+  await harness.advanceTime(90_000);
+  harness.server.endTrip('cancelled');
+
+  await harness.setNetworkConnected(true);
+
+  expect(harness.getState()).toMatchObject({ offer: null, lastEndedTrip: { status: 'cancelled' } });
+});
