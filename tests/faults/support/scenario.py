@@ -25,6 +25,17 @@ class ScenarioResult:
     status_codes: set[int]
 
 
+async def wait_for_next_webhook(system, receiver):
+    request_count = len(receiver.requests)
+
+    def has_new_request():
+        assert system.worker.is_running(), "The Celery worker exited"
+        assert system.beat.is_running(), "Celery beat exited"
+        return len(receiver.requests) > request_count
+
+    await wait_until(has_new_request, "the worker sends a webhook")
+
+
 async def crash_api_process(system, fleet):
     system.apis[0].kill()
     drivers_on_other_process = fleet.drivers[1::2]
@@ -53,8 +64,7 @@ async def crash_worker(system, fleet, receiver):
     receiver.unblock_event.set()
     await wait_for_progress(fleet.drivers)
     await system.worker.start()
-    request_count = len(receiver.requests)
-    await wait_until(lambda: len(receiver.requests) > request_count, "the new worker sends a webhook")
+    await wait_for_next_webhook(system, receiver)
     return webhook_id
 
 
@@ -76,6 +86,7 @@ async def crash_postgresql(system, fleet):
 async def run_scenario(system, fleet, receiver):
     async with asyncio.timeout(SCENARIO_TIMEOUT_SECONDS):
         async with fleet.run_shifts():
+            await wait_for_next_webhook(system, receiver)
             await wait_for_progress(fleet.drivers)
             await crash_api_process(system, fleet)
             interrupted_webhook_id = await crash_worker(system, fleet, receiver)
