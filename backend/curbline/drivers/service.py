@@ -1,10 +1,17 @@
-from sqlalchemy import or_, select, update
+from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import get_row, lock_row
 from curbline.core.errors import AccountInactiveError
 from curbline.drivers.models import Driver, Region, Vehicle
 from curbline.drivers.schemas import DriverResponse, DriverSummary
+
+INCREMENT_STATE_VERSION = (
+    update(Driver)
+    .where(Driver.id == bindparam("driver_id"))
+    .values(state_version=Driver.state_version + 1)
+    .execution_options(synchronize_session="fetch")
+)
 
 
 async def lock_active_driver(session: AsyncSession, driver_id: str) -> Driver:
@@ -21,9 +28,7 @@ async def find_driver_by_login(session: AsyncSession, login: str) -> Driver | No
 
 
 async def increment_state_version(session: AsyncSession, driver_id: str) -> None:
-    await session.execute(
-        update(Driver).where(Driver.id == driver_id).values(state_version=Driver.state_version + 1)
-    )
+    await session.execute(INCREMENT_STATE_VERSION, {"driver_id": driver_id})
 
 
 async def build_driver_response(session: AsyncSession, driver: Driver) -> DriverResponse:

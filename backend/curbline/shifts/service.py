@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.clock import is_future_dated
@@ -12,9 +12,12 @@ from curbline.outbox.service import enqueue_webhook
 from curbline.shifts.models import Shift
 from curbline.shifts.schemas import ShiftStartRequest
 
+OPEN_SHIFT_FILTER = and_(Shift.driver_id == bindparam("driver_id"), Shift.ended_at.is_(None))
+SELECT_OPEN_SHIFT = select(Shift).where(OPEN_SHIFT_FILTER)
+
 
 async def find_open_shift(session: AsyncSession, driver_id: str) -> Shift | None:
-    return await session.scalar(select(Shift).where(Shift.driver_id == driver_id, Shift.ended_at.is_(None)))
+    return await session.scalar(SELECT_OPEN_SHIFT, {"driver_id": driver_id})
 
 
 async def get_driver_shift(session: AsyncSession, driver_id: str, shift_id: UUID) -> Shift:

@@ -4,9 +4,9 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import raiseload
+from sqlalchemy.orm import joinedload, raiseload
 
 from curbline.core.errors import NotFoundError
 from curbline.drivers.service import increment_state_version
@@ -16,6 +16,25 @@ from curbline.trips.models import CURRENT_STATUSES, OPEN_STATUSES, Actor, Offer,
 from curbline.trips.rules import FINISHED_STATUSES, TripStatus, get_recorded_status
 
 WEBHOOK_TYPE_BY_END_STATUS = {"declined": "offer.declined", "expired": "offer.expired"}
+
+# These statements are built once, because building one takes about as long as running it.
+# Each reloads its row, since the session can hold a copy that was read before a lock was taken.
+SELECT_LATEST_OFFER = (
+    select(Offer)
+    .options(joinedload(Offer.events))
+    .order_by(Offer.sequence_number.desc())
+    .limit(1)
+    .execution_options(populate_existing=True)
+)
+DRIVER_FILTER = Offer.driver_id == bindparam("driver_id")
+TRIP_FILTER = Offer.trip_id == bindparam("trip_id")
+SELECT_OPEN_OFFER = SELECT_LATEST_OFFER.where(DRIVER_FILTER, build_status_filter(OPEN_STATUSES))
+SELECT_LAST_ENDED_OFFER = SELECT_LATEST_OFFER.where(
+    DRIVER_FILTER, Offer.accepted_at.is_not(None), Offer.ended_at.is_not(None)
+)
+SELECT_CURRENT_OFFER = SELECT_LATEST_OFFER.where(TRIP_FILTER, build_status_filter(CURRENT_STATUSES))
+SELECT_TRIP_OFFER = SELECT_LATEST_OFFER.where(TRIP_FILTER, Offer.id == bindparam("offer_id"))
+SELECT_DRIVER_OFFER = SELECT_LATEST_OFFER.where(TRIP_FILTER, DRIVER_FILTER)
 
 
 def is_offer_overdue(offer: Offer, now: datetime) -> bool:
@@ -30,29 +49,36 @@ def get_offer_status(offer: Offer, now: datetime) -> TripStatus:
     return "expired" if is_offer_overdue(offer, now) else offer.status
 
 
-async def find_latest_offer(session: AsyncSession, *conditions: ColumnElement[bool]) -> Offer | None:
-    """Reloads the row, since the session can hold a copy that was read before a lock was taken."""
-    statement = select(Offer).where(*conditions).order_by(Offer.sequence_number.desc()).limit(1)
-    return await session.scalar(statement.execution_options(populate_existing=True))
+async def find_offer(session: AsyncSession, statement: Select[Offer], **parameters: str) -> Offer | None:
+    return (await session.scalars(statement, parameters)).unique().one_or_none()
 
 
 async def find_open_offer(session: AsyncSession, driver_id: str) -> Offer | None:
-    return await find_latest_offer(session, Offer.driver_id == driver_id, build_status_filter(OPEN_STATUSES))
+    return await find_offer(session, SELECT_OPEN_OFFER, driver_id=driver_id)
+
+
+async def find_last_ended_offer(session: AsyncSession, driver_id: str) -> Offer | None:
+    """Skips offers that the driver never accepted."""
+    return await find_offer(session, SELECT_LAST_ENDED_OFFER, driver_id=driver_id)
 
 
 async def find_current_offer(session: AsyncSession, trip_id: str) -> Offer | None:
-    return await find_latest_offer(session, Offer.trip_id == trip_id, build_status_filter(CURRENT_STATUSES))
+    return await find_offer(session, SELECT_CURRENT_OFFER, trip_id=trip_id)
+
+
+async def find_trip_offer(session: AsyncSession, trip_id: str, offer_id: str) -> Offer | None:
+    return await find_offer(session, SELECT_TRIP_OFFER, trip_id=trip_id, offer_id=offer_id)
 
 
 async def get_driver_offer(
     session: AsyncSession, driver_id: str, trip_id: str, offer_id: str | None
 ) -> Offer:
     """Return the driver's offer `offer_id` of the trip, or their latest one when `offer_id` is None."""
-    conditions = [Offer.driver_id == driver_id, Offer.trip_id == trip_id]
-    if offer_id is not None:
-        conditions.append(Offer.id == offer_id)
-    offer = await find_latest_offer(session, *conditions)
-    if offer is None:
+    if offer_id is None:
+        offer = await find_offer(session, SELECT_DRIVER_OFFER, driver_id=driver_id, trip_id=trip_id)
+    else:
+        offer = await find_trip_offer(session, trip_id, offer_id)
+    if offer is None or offer.driver_id != driver_id:
         raise NotFoundError("Trip", trip_id)
     return offer
 
@@ -65,10 +91,10 @@ async def load_offers_by_trip_id(
         select(Offer)
         .where(Offer.trip_id.in_(trip_ids))
         .order_by(Offer.sequence_number)
-        .options(raiseload(Offer.trip))
+        .options(raiseload(Offer.trip), joinedload(Offer.events))
     )
     offers_by_trip_id = defaultdict(list)
-    for offer in offers:
+    for offer in offers.unique():
         offers_by_trip_id[offer.trip_id].append(offer)
     return offers_by_trip_id
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.trips.dispatch_schemas import TripCreate, TripQuery, TripUpdate
@@ -15,6 +15,16 @@ from curbline.trips.rules import TripStatus
 SCHEDULE_GRACE_PERIOD = timedelta(hours=2)
 MAX_SCHEDULED_TRIP_COUNT = 100
 
+SELECT_SCHEDULED_TRIPS = (
+    select(Trip)
+    .where(
+        Trip.scheduled_driver_id == bindparam("driver_id"),
+        Trip.scheduled_pickup_at > bindparam("pickup_after"),
+    )
+    .order_by(Trip.scheduled_pickup_at, Trip.id)
+    .limit(MAX_SCHEDULED_TRIP_COUNT)
+)
+
 
 def get_trip_column_values(request: TripCreate | TripUpdate) -> dict[str, Any]:
     values = request.model_dump()
@@ -24,18 +34,13 @@ def get_trip_column_values(request: TripCreate | TripUpdate) -> dict[str, Any]:
     return values
 
 
+async def list_scheduled_trips(session: AsyncSession, driver_id: str, now: datetime) -> list[Trip]:
+    parameters = {"driver_id": driver_id, "pickup_after": now - SCHEDULE_GRACE_PERIOD}
+    return list(await session.scalars(SELECT_SCHEDULED_TRIPS, parameters))
+
+
 def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
     return Trip.scheduled_pickup_at > now - SCHEDULE_GRACE_PERIOD
-
-
-async def list_scheduled_trips(session: AsyncSession, driver_id: str, now: datetime) -> list[Trip]:
-    statement = (
-        select(Trip)
-        .where(Trip.scheduled_driver_id == driver_id, build_upcoming_filter(now))
-        .order_by(Trip.scheduled_pickup_at, Trip.id)
-        .limit(MAX_SCHEDULED_TRIP_COUNT)
-    )
-    return list(await session.scalars(statement))
 
 
 def build_offer_exists_filter(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:

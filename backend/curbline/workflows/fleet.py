@@ -96,10 +96,13 @@ async def list_drivers(
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def list_nearest_drivers(
+async def find_nearest_distances_m(
     session: AsyncSession, trip: Trip, now: datetime, *, limit: int, excluded_driver_ids: Sequence[str] = ()
-) -> list[NearestDriverResponse]:
-    """Return the drivers who could be offered `trip` now, by straight-line distance to its pickup."""
+) -> dict[str, int]:
+    """Return the straight-line distance to the pickup by driver id, nearest first.
+
+    Includes only the drivers who could be offered `trip` now.
+    """
     distance_m = build_distance_m_expression(
         TrackingState.last_fix_lat, TrackingState.last_fix_lng, trip.pickup_lat, trip.pickup_lng
     ).label("distance_m")
@@ -120,6 +123,12 @@ async def list_nearest_drivers(
         .order_by(distance_m, Driver.id)
         .limit(limit)
     )
-    distances_m = {row.id: round(row.distance_m) for row in rows}
+    return {row.id: round(row.distance_m) for row in rows}
+
+
+async def list_nearest_drivers(
+    session: AsyncSession, trip: Trip, now: datetime, *, limit: int
+) -> list[NearestDriverResponse]:
+    distances_m = await find_nearest_distances_m(session, trip, now, limit=limit)
     drivers = await load_dispatch_drivers(session, list(distances_m), now)
     return [NearestDriverResponse(**dict(driver), distance_m=distances_m[driver.id]) for driver in drivers]

@@ -13,7 +13,7 @@ from curbline.messages.service import build_message_response, find_replayed_mess
 from curbline.outbox.notifications import notify_driver
 from curbline.outbox.service import enqueue_webhook
 from curbline.trips.models import Offer, Trip
-from curbline.trips.offers import find_current_offer, find_latest_offer
+from curbline.trips.offers import find_current_offer, find_trip_offer
 from curbline.workflows.accounts import lock_unerased_driver
 from curbline.workflows.driver_trips import lock_driver_offer
 
@@ -47,7 +47,7 @@ async def get_recipient_offer(session: AsyncSession, trip_id: str, offer_id: str
     if offer_id is None:
         offer = await find_current_offer(session, trip_id)
     else:
-        offer = await find_latest_offer(session, Offer.trip_id == trip_id, Offer.id == offer_id)
+        offer = await find_trip_offer(session, trip_id, offer_id)
         if offer is None:
             raise NotFoundError("Offer", offer_id)
     if offer is None or offer.accepted_at is None:

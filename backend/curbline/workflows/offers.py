@@ -17,7 +17,7 @@ from curbline.workflows.dispatch_trips import (
     publish_schedule_change,
     validate_trip_unassigned,
 )
-from curbline.workflows.fleet import list_nearest_drivers
+from curbline.workflows.fleet import find_nearest_distances_m
 
 
 async def create_offer(session: AsyncSession, trip_id: str, request: OfferCreate, now: datetime) -> Offer:
@@ -46,15 +46,16 @@ async def offer_to_nearest_driver(
     if current_offer is None or not is_offer_overdue(current_offer, now):
         validate_trip_unassigned(trip, current_offer)
     excluded_driver_ids = list(await session.scalars(select(Offer.driver_id).where(Offer.trip_id == trip.id)))
-    while candidates := await list_nearest_drivers(
+    while distances_m := await find_nearest_distances_m(
         session, trip, now, limit=1, excluded_driver_ids=excluded_driver_ids
     ):
+        [driver_id] = distances_m
         try:
             # Another offer can take the candidate first. The savepoint then releases the driver locks.
             async with session.begin_nested():
-                return await offer_to_driver(session, trip, candidates[0].id, request, now)
+                return await offer_to_driver(session, trip, driver_id, request, now)
         except IneligibleDriverError:
-            excluded_driver_ids.append(candidates[0].id)
+            excluded_driver_ids.append(driver_id)
     raise ConflictError(
         "no-driver-available", f"No available driver in region '{trip.region_code}' can take trip '{trip.id}'"
     )

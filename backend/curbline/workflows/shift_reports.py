@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.core.pagination import Page, fetch_page
 from curbline.shifts.models import Shift
 from curbline.shifts.schemas import Availability, ShiftQuery, ShiftResponse
+from curbline.shifts.service import OPEN_SHIFT_FILTER
 from curbline.trips.models import Offer, build_status_filter
 from curbline.trips.rules import ACTIVE_STATUSES
 
@@ -24,6 +25,12 @@ SELECT_SHIFT_RESPONSES = select(
     build_availability_expression(Shift.driver_id, Shift.ended_at.is_not(None)).label("availability"),
     select(func.count()).where(Offer.shift_id == Shift.id, Offer.status == "completed").label("trip_count"),
 )
+SELECT_OPEN_SHIFT_RESPONSE = SELECT_SHIFT_RESPONSES.where(OPEN_SHIFT_FILTER)
+
+
+async def find_open_shift_response(session: AsyncSession, driver_id: str) -> ShiftResponse | None:
+    row = (await session.execute(SELECT_OPEN_SHIFT_RESPONSE, {"driver_id": driver_id})).one_or_none()
+    return ShiftResponse.model_validate(row) if row else None
 
 
 async def build_shift_responses(session: AsyncSession, shifts: Sequence[Shift]) -> list[ShiftResponse]:
