@@ -5,8 +5,9 @@ function getDocumentFile(fileName) {
   return new File(Paths.document, fileName);
 }
 
+/** Moves the file at `sourceUri`, so that no copy of a signature stays on the phone after its upload. */
 export async function saveFile(sourceUri, fileName) {
-  await new File(sourceUri).copy(getDocumentFile(fileName), { overwrite: true });
+  await new File(sourceUri).move(getDocumentFile(fileName));
 }
 
 export async function hasFile(fileName) {
