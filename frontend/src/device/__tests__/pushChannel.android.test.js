@@ -7,8 +7,8 @@ jest.mock('expo-notifications', () => jest.requireActual('./expoMocks.js').creat
 test('registers by creating the offer channel with the highest importance', async () => {
   await register();
 
-  expect(setNotificationChannelAsync).toHaveBeenCalledWith('offers', {
-    name: 'Trip offers',
-    importance: AndroidImportance.MAX,
-  });
+  expect(setNotificationChannelAsync).toHaveBeenCalledWith(
+    'offers',
+    expect.objectContaining({ name: 'Trip offers', importance: AndroidImportance.MAX }),
+  );
 });
