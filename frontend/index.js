@@ -7,7 +7,7 @@ import { createDeviceViews } from './src/device/createDeviceViews.js';
 import { defineLocationTask } from './src/device/locationTask.js';
 import { createServices } from './src/services/createServices.js';
 
-// The system also runs this file for a background location delivery, and then mounts no component.
+// Android also runs this file for a background location delivery, and then mounts no component.
 const services = createServices({ apiUrl: getApiUrl(), device: createDevice() });
 defineLocationTask(services.tracking.handleLocationSamples);
 services.start();

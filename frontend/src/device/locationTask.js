@@ -15,7 +15,7 @@ function convertToSample({ timestamp, coords }) {
 }
 
 /**
- * Passes each native delivery to `handleSamples`. Call it at module scope in the entry file: the system
+ * Passes each native delivery to `handleSamples`. Call it at module scope in the entry file: Android
  * can start the app for a delivery without mounting a screen.
  */
 export function defineLocationTask(handleSamples) {
