@@ -26,6 +26,8 @@ class Trip(Base):
     __tablename__ = "trips"
     __table_args__ = (
         Index(None, "scheduled_pickup_at", "id"),
+        Index(None, "region_code", "scheduled_pickup_at", "id"),
+        Index("ix_trips_unfinished", "scheduled_pickup_at", "id", postgresql_where=text("NOT is_finished")),
         Index(
             None,
             "scheduled_driver_id",
@@ -59,6 +61,8 @@ class Trip(Base):
     scheduled_driver_id: Mapped[str | None] = mapped_column(ForeignKey("drivers.id"))
     cancelled_at: Mapped[datetime | None]
     cancel_reason: Mapped[str | None]
+    # Whether the status is one of FINISHED_STATUSES. The search for unassigned trips skips these.
+    is_finished: Mapped[bool] = mapped_column(default=False)
 
 
 class TripEvent(Base):

@@ -52,7 +52,7 @@ def build_trip_status_filter(status: TripStatus, now: datetime) -> ColumnElement
         is_held = build_offer_exists_filter(
             build_status_filter(CURRENT_STATUSES), build_unexpired_filter(now)
         )
-        return and_(Trip.cancelled_at.is_(None), ~is_held)
+        return and_(~Trip.is_finished, ~is_held)
     has_status = build_offer_exists_filter(build_status_filter([status]), build_unexpired_filter(now))
     return or_(Trip.cancelled_at.is_not(None), has_status) if status == "cancelled" else has_status
 

@@ -148,6 +148,7 @@ async def release_trip(
     if status == "cancelled":
         trip.cancelled_at = now
         trip.cancel_reason = reason
+        trip.is_finished = True
     if offer is not None:
         await revoke_offer(session, offer, status, reason, now)
     if offer is None or offer.accepted_at is None:

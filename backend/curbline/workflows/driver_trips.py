@@ -12,7 +12,13 @@ from curbline.locations.trip_distance import update_offer_distance
 from curbline.trips.events import append_event, is_event_stored
 from curbline.trips.models import Offer, Trip
 from curbline.trips.offers import end_offer, get_driver_offer, get_offer_status, publish_offer_change
-from curbline.trips.rules import ACTIVE_STATUSES, TRANSITIONS, build_transition_error, validate_event
+from curbline.trips.rules import (
+    ACTIVE_STATUSES,
+    FINISHED_STATUSES,
+    TRANSITIONS,
+    build_transition_error,
+    validate_event,
+)
 from curbline.trips.schemas import AcceptRequest, DeclineRequest, TripEventRequest
 
 
@@ -85,6 +91,7 @@ async def record_trip_event(
         offer.status = next_status
         await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
     else:
+        offer.trip.is_finished = next_status in FINISHED_STATUSES
         await end_offer(
             session, offer, next_status, now, ended_by="driver", reason=request.reason, ended_at=request.at
         )

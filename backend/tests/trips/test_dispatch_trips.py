@@ -9,6 +9,7 @@ from tests.support.actions import (
     get_state,
     parse_error,
     patch_json,
+    record_event,
     start_trip,
     unassign_trip,
 )
@@ -106,6 +107,12 @@ async def test_list_filters_by_status(dispatch_client, driver, shift, status):
     await start_trip(dispatch_client, driver, id="en_route_pickup")
 
     assert await list_trip_ids(dispatch_client, status=status) == [status]
+
+
+async def test_unassigned_list_includes_trip_handed_back(dispatch_client, driver, active_trip):
+    await record_event(driver, active_trip, "unassigned", reason="vehicle_fault")
+
+    assert await list_trip_ids(dispatch_client, status="unassigned") == [active_trip["id"]]
 
 
 async def test_list_filters_by_needs_review(dispatch_client, driver, active_trip):

@@ -202,11 +202,18 @@ def upgrade() -> None:
         sa.Column("scheduled_driver_id", sa.Text(), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("is_finished", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["region_code"], ["regions.code"], name=op.f("fk_trips_region_code")),
         sa.ForeignKeyConstraint(
             ["scheduled_driver_id"], ["drivers.id"], name=op.f("fk_trips_scheduled_driver_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        op.f("ix_trips_region_code_scheduled_pickup_at_id"),
+        "trips",
+        ["region_code", "scheduled_pickup_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_trips_scheduled_driver_id_scheduled_pickup_at"),
@@ -217,6 +224,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_trips_scheduled_pickup_at_id"), "trips", ["scheduled_pickup_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_trips_unfinished",
+        "trips",
+        ["scheduled_pickup_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_finished"),
     )
     op.create_table(
         "location_fixes",
