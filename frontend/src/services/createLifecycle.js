@@ -11,6 +11,7 @@ export function createLifecycle({
   connectivity,
   sessionClient,
   auth,
+  account,
   queueRetention,
   permissions,
   tracking,
@@ -57,6 +58,8 @@ export function createLifecycle({
   async function handleAppStateChange(appState) {
     sendPresence();
     if (appState !== 'active') return;
+    // Home can stay mounted for days, so no mount refetches the vehicle or the dispatch phone number.
+    if (auth.isSignedIn()) account.refreshDriverIfStale();
     await permissions.refreshPermissions();
     await Promise.all([tracking.resumeTracking(), syncCycle.syncNow()]);
   }

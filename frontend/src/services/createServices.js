@@ -162,6 +162,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
     connectivity,
     sessionClient,
     auth,
+    account,
     queueRetention,
     permissions,
     tracking,

@@ -16,12 +16,15 @@ export function createAccountService({ sessionClient, queryStorage, writeQueue, 
     if (!isDeletionQueued.getSnapshot()) await writeQueue.enqueue('deletion_request', { id: createUuid() });
   }
 
+  const driverQuery = {
+    queryKey: QUERY_KEYS.driver,
+    queryFn: () => fetchDriver(sessionClient),
+    staleTime: DRIVER_STALE_TIME_MS,
+  };
+
   return {
-    driverQuery: {
-      queryKey: QUERY_KEYS.driver,
-      queryFn: () => fetchDriver(sessionClient),
-      staleTime: DRIVER_STALE_TIME_MS,
-    },
+    driverQuery,
+    refreshDriverIfStale: () => queryStorage.queryClient.prefetchQuery(driverQuery),
     isDeletionQueued,
     getDriver: () => queryStorage.queryClient.getQueryData(QUERY_KEYS.driver),
     saveDriver: (driver) => queryStorage.saveQueryData(QUERY_KEYS.driver, driver),

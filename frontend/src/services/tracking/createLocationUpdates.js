@@ -14,9 +14,11 @@ export function createLocationUpdates({ device, clock, permissions, trackedShift
   let foregroundStartAtMs = null;
 
   async function startUpdates() {
+    // The state at the time of the call decides whether Android starts its foreground service.
+    const isInForeground = appState.getState() === 'active';
     try {
       await location.startUpdates();
-      foregroundStartAtMs = appState.getState() === 'active' ? clock.getNowMs() : null;
+      foregroundStartAtMs = isInForeground ? clock.getNowMs() : null;
       status.mergeSnapshot({ hasStartFailed: false });
     } catch {
       // The driver sees the location-off banner, and the next heartbeat starts the task again.

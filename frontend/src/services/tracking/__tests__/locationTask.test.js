@@ -138,3 +138,17 @@ test('going online takes over a shift opened on another phone', async () => {
 
   expect(harness.server.account.fixes).toMatchObject([{ shiftId: 'shift-1' }]);
 });
+
+test('a start that began in the background is repeated in the foreground', async () => {
+  const harness = await startSignedIn({ appState: 'background' });
+  const { location, appState } = harness.device;
+  const { startUpdates } = location;
+  jest.spyOn(location, 'startUpdates').mockImplementationOnce(async () => {
+    await startUpdates();
+    appState.setState('active');
+  });
+
+  await harness.goOnline();
+
+  expect(location.getStartCount()).toBe(2);
+});
