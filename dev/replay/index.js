@@ -2,14 +2,10 @@
 import path from 'node:path';
 import process from 'node:process';
 
+import { exitWithError } from '../launcher/prerequisites.js';
 import { startTestServer } from '../server/testServer.js';
 import { readTrace } from './readTrace.js';
 import { replayTrip } from './replayTrip.js';
-
-function exitWithError(message) {
-  console.error(message);
-  process.exit(1);
-}
 
 const commandArguments = process.argv.slice(2);
 if (commandArguments.length !== 1) exitWithError('Usage: npm run replay:trace -- FILE');
