@@ -5,7 +5,7 @@
 import { concurrently } from 'concurrently';
 
 import * as commands from './launcher/commands.js';
-import { findFreePort, findLanAddress, isPortInUse, waitForPort } from './launcher/network.js';
+import { findFreePort, findLanAddress, isPortInUse, isValidPort, waitForPort } from './launcher/network.js';
 import { exitWithError, runPythonModule } from './launcher/prerequisites.js';
 import { buildPreviewBundle } from './launcher/previewBundle.js';
 import { printSummary } from './launcher/summary.js';
@@ -15,6 +15,9 @@ const { API_PORT = 8000, DISPATCH_PORT = 8001, METRO_PORT = 8081, PREVIEW_PORT =
 const portsByVariable = { API_PORT, DISPATCH_PORT, METRO_PORT, PREVIEW_PORT };
 
 for (const [variable, port] of Object.entries(portsByVariable)) {
+  if (!isValidPort(port)) {
+    exitWithError(`${variable} is '${port}': set it to a port number.`);
+  }
   if (await isPortInUse(port)) {
     exitWithError(`Port ${port} is in use: stop the program that has it, or set ${variable} to a free port.`);
   }
@@ -32,6 +35,8 @@ runPythonModule('dev.server.prepare_database', { PUBLIC_URL: apiUrl });
 
 // React Native sends the API's own address as the origin of its socket.
 const additionalOrigins = [phoneApiUrl, previewUrl, `http://127.0.0.1:${PREVIEW_PORT}`];
+
+console.log('Starting the servers. The addresses follow once the app is built, which can take a minute.');
 
 const { result } = concurrently(
   [

@@ -3,6 +3,7 @@ import { connect, createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+const MAX_PORT = 65_535;
 const POLL_INTERVAL_MS = 250;
 const START_TIMEOUT_MS = 180_000;
 const VIRTUAL_INTERFACE_PATTERN = /^(br-|bridge|docker|tailscale|tun|utun|vbox|veth|virbr|vmnet|wg)/;
@@ -13,6 +14,10 @@ export async function findFreePort() {
   const { port } = server.address();
   await once(server.close(), 'close');
   return port;
+}
+
+export function isValidPort(port) {
+  return /^\d+$/.test(port) && port > 0 && port <= MAX_PORT;
 }
 
 export async function isPortInUse(port) {
