@@ -28,7 +28,7 @@ def build_path(*segments: str) -> str:
 
 
 class ApiClient(AsyncClient):
-    """Adds JSON calls that encode datetimes and UUIDs, and raise ApiResponseError on a refusal."""
+    """Adds JSON calls that encode datetimes and UUIDs, and raise ApiResponseError on an error status."""
 
     async def request_json(self, method: str, path: str, **options: Any) -> JsonObject:
         response = require_success(await self.request(method, path, **to_jsonable_python(options)))

@@ -1,9 +1,8 @@
 import { create as createAxios } from 'axios';
 import { randomUUID } from 'node:crypto';
 
+import { fetchAllPages } from '../../frontend/src/services/api/pagination.js';
 import { buildDriver, buildTrip, buildVehicle } from './builders.js';
-
-const MAX_PAGE_SIZE = 500;
 
 function buildPath(...segments) {
   return segments.map(encodeURIComponent).join('/');
@@ -22,16 +21,7 @@ export function createDispatchClient({ apiUrl, apiKey }) {
   const http = createAxios({ baseURL: `${apiUrl}/dispatch`, headers: { 'X-API-Key': apiKey } });
   http.interceptors.response.use((response) => response.data, rejectWithResponseBody);
 
-  async function listAllItems(path, query) {
-    const items = [];
-    let cursor;
-    do {
-      const page = await http.get(path, { params: { ...query, cursor, limit: MAX_PAGE_SIZE } });
-      items.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return items;
-  }
+  const listAllItems = (path, query) => fetchAllPages({ sendRequest: http.request }, path, query);
 
   /** Creates a driver and a vehicle. The result also has the driver's `password`. */
   async function createDriver({ vehicle: vehicleFields, ...driverFields } = {}) {
