@@ -82,7 +82,7 @@ export function createFakeApi({ authenticateToken, logIn, refreshTokens, revokeS
         route in publicRoutes
           ? publicRoutes[route](body)
           : driverRoutes[route](authenticateToken(accessToken), request);
-      return { status: 200, data };
+      return { status: data === '' ? 204 : 200, data };
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;
       return { status: error.status, data: { code: error.code, message: error.message } };
