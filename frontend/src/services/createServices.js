@@ -64,6 +64,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
     sessionClient,
     queryStorage,
     realtime,
+    writeQueue,
     driverState,
     createUuid,
     onIncomingMessage,
@@ -103,6 +104,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
   const shifts = createShiftService({
     clock,
     writeQueue,
+    serverState,
     driverState,
     permissions,
     tracking,
@@ -130,6 +132,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
     sessionClient,
     sessionData,
     tracking,
+    shifts,
     queueRetention,
   });
 
@@ -140,6 +143,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
     driverState,
     alerts: serverState.alerts,
     syncStatus: pendingUpdates.status,
+    trackingStatus: tracking.store,
   });
   const notificationTaps = createNotificationTaps();
   const syncCycle = createSyncCycle({

@@ -5,6 +5,7 @@ import {
   buildMessageNotification,
   buildOfferNotification,
   buildTripAlertNotification,
+  LOCATION_OFF_NOTIFICATION,
   OFFER_NOTIFICATION_ID,
   SHIFT_REMINDER_NOTIFICATION,
   STORAGE_ERROR_NOTIFICATION,
@@ -21,6 +22,7 @@ export function createNotifier({
   driverState,
   alerts,
   syncStatus,
+  trackingStatus,
 }) {
   const runSerially = createSerialExecutor();
   const openOfferId = createDerivedStore([driverState], ({ offer }) =>
@@ -30,6 +32,10 @@ export function createNotifier({
   const latestAlert = createDerivedStore([alerts], (tripAlerts) => tripAlerts.at(-1));
   const shiftStartedAt = createDerivedStore([driverState], ({ shift }) => shift?.startedAt);
   const hasStorageError = createDerivedStore([syncStatus], (status) => status.hasStorageError);
+  const isSharingLocation = createDerivedStore(
+    [trackingStatus],
+    ({ isTracking, isLocationOff }) => isTracking && !isLocationOff,
+  );
   const backlog = createDerivedStore([driverState, syncStatus], ({ shift }, { isOffline, waitingCount }) => ({
     isEmpty: waitingCount === 0,
     // Off shift no background task runs, so only opening the app sends the rest.
@@ -76,6 +82,12 @@ export function createNotifier({
     if (hasStorageError.getSnapshot()) showIfInBackground(STORAGE_ERROR_NOTIFICATION);
   }
 
+  /** GO OFFLINE is tapped in the foreground, so a stop in the background is never the driver's own. */
+  function updateLocationOffNotification() {
+    if (isSharingLocation.getSnapshot()) cancelNotification(LOCATION_OFF_NOTIFICATION.id);
+    else showIfInBackground(LOCATION_OFF_NOTIFICATION);
+  }
+
   function updateShiftReminder() {
     const startedAt = shiftStartedAt.getSnapshot();
     if (!startedAt) {
@@ -94,6 +106,7 @@ export function createNotifier({
     latestAlert.subscribe(updateTripAlertNotification);
     backlog.subscribe(updateUnsentNotification);
     hasStorageError.subscribe(announceStorageError);
+    isSharingLocation.subscribe(updateLocationOffNotification);
     shiftStartedAt.subscribe(updateShiftReminder);
     updateUnsentNotification();
     updateShiftReminder();

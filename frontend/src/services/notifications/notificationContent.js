@@ -26,6 +26,13 @@ export const STORAGE_ERROR_NOTIFICATION = {
   data: { type: 'unsent-updates' },
 };
 
+export const LOCATION_OFF_NOTIFICATION = {
+  id: 'location-off',
+  title: 'Dispatch can no longer see you',
+  body: 'Location sharing has stopped. Open Curbline to check your shift.',
+  data: { type: 'location-off' },
+};
+
 export const SHIFT_REMINDER_NOTIFICATION = {
   id: 'shift-reminder',
   title: 'Still on shift?',

@@ -1,0 +1,48 @@
+import { formatTimestamp, START_TIME_MS } from '../../__tests__/support/builders.js';
+import { startOnShift } from '../../__tests__/support/scenarios.js';
+
+const HEARTBEAT_INTERVAL_MS = 60_000;
+
+const getShownIds = ({ device }) => device.notifications.getShownNotifications().map(({ id }) => id);
+
+const disableLocationServices = ({ device }) => device.permissions.setState({ areServicesEnabled: false });
+
+function endShiftAsDispatch({ server, getState }) {
+  server.account.endShift({ id: 'end-1', endedAt: formatTimestamp(START_TIME_MS) }, getState().shift.id);
+}
+
+async function startInterruptedInBackground(interruptTracking) {
+  const harness = await startOnShift();
+  await harness.setAppState('background');
+  interruptTracking(harness);
+  await harness.advanceTime(HEARTBEAT_INTERVAL_MS);
+  return harness;
+}
+
+test.each([
+  ['dispatch ends the shift', endShiftAsDispatch],
+  ['the account is deactivated', ({ server }) => server.deactivateDriver()],
+  ['the auth session is revoked', ({ server }) => server.revokeSession()],
+  ['location services are disabled', disableLocationServices],
+])('notifies in the background when %s', async (_description, interruptTracking) => {
+  const harness = await startInterruptedInBackground(interruptTracking);
+
+  expect(getShownIds(harness)).toContain('location-off');
+});
+
+test('the notification clears when location is shared again', async () => {
+  const harness = await startInterruptedInBackground(disableLocationServices);
+  harness.device.permissions.setState({ areServicesEnabled: true });
+
+  await harness.advanceTime(HEARTBEAT_INTERVAL_MS);
+
+  expect(getShownIds(harness)).not.toContain('location-off');
+});
+
+test('going offline does not notify', async () => {
+  const harness = await startOnShift();
+
+  await harness.goOffline();
+
+  expect(getShownIds(harness)).toEqual([]);
+});
