@@ -122,7 +122,7 @@ export function createLifecycle({
 
   /** Ends this instance's timers, listeners, requests and socket. Storage and the native task are untouched. */
   function stop() {
-    cleanupFunctions?.forEach((cleanUp) => cleanUp());
+    cleanupFunctions?.forEach((runCleanup) => runCleanup());
     sessionClient.closeSession();
     realtime.disconnect();
   }

@@ -23,7 +23,7 @@ const ERROR_TEXTS = {
   'thread-read-only': 'This trip has ended, so the passenger can no longer be messaged.',
   'too-many-attempts': 'Too many attempts. Wait 15 minutes and try again.',
   'trip-in-progress': 'Finish or hand back the current trip first.',
-  'unknown-shift': 'Dispatch has no record of this shift. Retry “Shift started” first.',
+  'unknown-shift': 'Dispatch has no record of this shift. Retry when you are off shift.',
   unreadable: 'This phone can no longer read this update. Ask dispatch to check your trips.',
   'validation-failed': 'Dispatch’s system could not accept these details.',
 };

@@ -42,7 +42,7 @@ test('the next driver can sign in while stopping the location task hangs', async
 
   await harness.signIn('devon');
 
-  expect(harness.services.account.getDriver().username).toBe('devon');
+  expect(harness.getDriver().username).toBe('devon');
 });
 
 test('the shift ends while stopping the location task hangs', async () => {

@@ -26,7 +26,6 @@ export function createAccountService({ sessionClient, queryStorage, writeQueue, 
     driverQuery,
     refreshDriverIfStale: () => queryStorage.queryClient.prefetchQuery(driverQuery),
     isDeletionQueued,
-    getDriver: () => queryStorage.queryClient.getQueryData(QUERY_KEYS.driver),
     saveDriver: (driver) => queryStorage.saveQueryData(QUERY_KEYS.driver, driver),
     requestDeletion: shareConcurrentCalls(requestDeletion),
   };

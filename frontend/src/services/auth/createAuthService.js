@@ -16,6 +16,7 @@ export function createAuthService({
   sessionClient,
   sessionData,
   tracking,
+  shifts,
   queueRetention,
 }) {
   const store = createStore({ status: 'loading', signOutReason: null });
@@ -64,6 +65,7 @@ export function createAuthService({
     signedInDriverId = null;
     sessionClient.closeSession();
     lastSignOut = tracking.stopTrackingBefore(async () => {
+      await shifts.endUnconfirmedShift().catch(logUnexpectedError);
       if (signOutReason === 'inactive')
         await queueRetention.startRetention(driverId).catch(logUnexpectedError);
       await clearSession(signOutReason);

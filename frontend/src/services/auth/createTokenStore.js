@@ -2,7 +2,7 @@ import { createSerialExecutor } from '../core/concurrency.js';
 import { ServiceError } from '../core/errors.js';
 
 // One value holds both tokens, so a restart cannot leave a mismatched pair.
-export const TOKENS_KEY = 'tokens';
+const TOKENS_KEY = 'tokens';
 
 /** The tokens in the secure store, cached in memory after the first successful read. */
 export function createTokenStore(secureStore) {

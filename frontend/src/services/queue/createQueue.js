@@ -94,8 +94,10 @@ export function createQueue({ name, storage, clock, sendItem, onItemFailed, onIt
     });
   }
 
-  async function retryItem(key) {
-    await runSerially(() => queueStorage.updateItem(key, { errorCode: null }));
+  async function retryItems(keys) {
+    await runSerially(async () => {
+      for (const key of keys) await queueStorage.updateItem(key, { errorCode: null });
+    });
     flushNow();
   }
 
@@ -113,7 +115,8 @@ export function createQueue({ name, storage, clock, sendItem, onItemFailed, onIt
     enqueueFix,
     flushIfDue,
     flushNow,
-    retryItem,
+    retryItem: (key) => retryItems([key]),
+    retryItems,
     removeItem,
   };
 }

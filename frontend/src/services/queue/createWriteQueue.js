@@ -6,6 +6,7 @@ import { postDecline, postTripEvent } from '../api/tripsApi.js';
 import { ServiceError } from '../core/errors.js';
 import { QUERY_KEYS } from '../storage/queryKeys.js';
 import { createQueue } from './createQueue.js';
+import { isWaiting } from './queueItems.js';
 
 // These fixes are real work, after a failed shift start or a clock that was set forward. Their batch is kept
 // as failed so that the driver is told.
@@ -26,16 +27,19 @@ async function postDeclineOrHandBack(client, decline) {
 
 /** The queue of shift starts and ends, declines, trip events, fixes and the deletion request. */
 export function createWriteQueue({ storage, clock, sessionClient, serverState, queryStorage }) {
+  const queue = createQueue({
+    name: 'writes',
+    storage,
+    clock,
+    sendItem,
+    onItemFailed: serverState.requestRefresh,
+  });
+
   async function handleBatchResponse(response) {
     const rejection = response.rejectedFixes.find(({ code }) => BATCH_FAILURE_CODES.includes(code));
     if (rejection) {
-      throw new ServiceError(
-        rejection.code,
-        `Fix '${rejection.id}' was rejected with code '${rejection.code}'`,
-        {
-          isPermanent: true,
-        },
-      );
+      const { id, code } = rejection;
+      throw new ServiceError(code, `Fix '${id}' was rejected with code '${code}'`, { isPermanent: true });
     }
     await serverState.refreshIfOutdated(response);
   }
@@ -58,5 +62,30 @@ export function createWriteQueue({ storage, clock, sessionClient, serverState, q
     await handleResponse(await postPayload(sessionClient, payload));
   }
 
-  return createQueue({ name: 'writes', storage, clock, sendItem, onItemFailed: serverState.requestRefresh });
+  /** Resolves once no waiting item satisfies `isRequired`, without waiting for the items after those. */
+  async function flushRequiredItems(isRequired) {
+    const findRequiredItem = () =>
+      queue.items.getSnapshot().find((item) => isWaiting(item) && isRequired(item));
+    if (!findRequiredItem()) return;
+    await new Promise((resolve) => {
+      const unsubscribe = queue.items.subscribe(() => {
+        if (!findRequiredItem()) resolve();
+      });
+      queue.flushNow().then(unsubscribe).then(resolve);
+    });
+    const unsentItem = findRequiredItem();
+    if (unsentItem)
+      throw new ServiceError('network-unavailable', `Item '${unsentItem.key}' must be sent first`);
+  }
+
+  /**
+   * A write depends on the ones before it, so the failed ones are retried together. They are reset newest
+   * first, so that no shift start is ever waiting without its end.
+   */
+  function retryFailedItems() {
+    const failedItems = queue.items.getSnapshot().filter((item) => !isWaiting(item));
+    return queue.retryItems(failedItems.map(({ key }) => key).reverse());
+  }
+
+  return { ...queue, flushRequiredItems, retryItem: retryFailedItems };
 }

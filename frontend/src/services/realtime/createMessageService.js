@@ -28,6 +28,7 @@ export function createMessageService({
   sessionClient,
   queryStorage,
   realtime,
+  writeQueue,
   driverState,
   createUuid,
   onIncomingMessage,
@@ -66,7 +67,15 @@ export function createMessageService({
     );
   }
 
+  function isChannelReadOnly({ channel, offerId }) {
+    return channel === 'passenger' && driverState.getSnapshot().activeTrip?.offerId !== offerId;
+  }
+
   async function sendItem({ payload }) {
+    // Until the server has the trip's end, it would relay this message to a passenger who has left.
+    if (isChannelReadOnly(payload)) {
+      await writeQueue.flushRequiredItems((item) => item.payload?.offerId === payload.offerId);
+    }
     const { message, error } = await realtime.emitWithAck('message:send', payload);
     if (!error) return receiveMessage(message);
     if (error.code === 'account-inactive') await onSessionRevoked('inactive');
@@ -103,7 +112,7 @@ export function createMessageService({
         `body has ${length} characters; expected 1 to ${MAX_MESSAGE_LENGTH}`,
       );
     }
-    if (channel === 'passenger' && driverState.getSnapshot().activeTrip?.offerId !== offerId) {
+    if (isChannelReadOnly({ channel, offerId })) {
       throw new ServiceError('thread-read-only', `The trip of offerId '${offerId}' is not active`);
     }
     await queue.enqueue('message', {

@@ -54,6 +54,7 @@ export function createServerState({ storage, clock, sessionClient }) {
   return {
     document: createDerivedStore([record], ({ document }) => document),
     alerts: createDerivedStore([record], ({ alerts }) => alerts),
+    hasOpenShift: (shiftId) => record.getSnapshot().document.shift?.id === shiftId,
     load: record.load,
     clear: record.clearValue,
     saveDocument,

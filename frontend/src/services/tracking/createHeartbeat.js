@@ -24,8 +24,6 @@ export function createHeartbeat({
 
   const getStatus = () => (tracking.store.getSnapshot().isLocationOff ? 'degraded' : 'ok');
 
-  const isShiftOnServer = (shift) => shift.id === serverState.document.getSnapshot().shift?.id;
-
   function isDue() {
     const deadline = realtime.isConnected() && wasLastDelivered ? regularDeadline : fallbackDeadline;
     return deadline.isDue() || getStatus() !== lastStatus;
@@ -41,7 +39,7 @@ export function createHeartbeat({
     await permissions.refreshPermissions();
     await tracking.reconcileTracking();
     lastStatus = getStatus();
-    if (!isShiftOnServer(shift)) return;
+    if (!serverState.hasOpenShift(shift.id)) return;
     const response = await postHeartbeat(sessionClient, { id: createUuid(), status: lastStatus });
     wasLastDelivered = true;
     await serverState.refreshIfOutdated(response);

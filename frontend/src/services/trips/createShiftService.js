@@ -5,6 +5,7 @@ import { ServiceError } from '../core/errors.js';
 export function createShiftService({
   clock,
   writeQueue,
+  serverState,
   driverState,
   permissions,
   tracking,
@@ -26,6 +27,14 @@ export function createShiftService({
     await tracking.reconcileTracking();
   }
 
+  function enqueueShiftEnd(shift) {
+    return writeQueue.enqueue('shift_end', {
+      id: createUuid(),
+      shiftId: shift.id,
+      endedAt: clock.getTimestamp(),
+    });
+  }
+
   async function goOffline() {
     const { shift, activeTrip } = driverState.getSnapshot();
     if (!shift) return;
@@ -38,13 +47,22 @@ export function createShiftService({
     const offer = trips.getUnansweredOffer();
     await tracking.stopTrackingBefore(async () => {
       if (offer) await trips.enqueueDecline(offer, 'shift_ending');
-      await writeQueue.enqueue('shift_end', {
-        id: createUuid(),
-        shiftId: shift.id,
-        endedAt: clock.getTimestamp(),
-      });
+      await enqueueShiftEnd(shift);
     });
   }
 
-  return { goOnline: () => runSerially(goOnline), goOffline: () => runSerially(goOffline) };
+  /**
+   * Runs when the auth session ends. The server cannot end a shift whose start it lacks, and that start
+   * alone would open a shift that lasts until the next sign-in.
+   */
+  async function endUnconfirmedShift() {
+    const { shift } = driverState.getSnapshot();
+    if (shift && !serverState.hasOpenShift(shift.id)) await enqueueShiftEnd(shift);
+  }
+
+  return {
+    goOnline: () => runSerially(goOnline),
+    goOffline: () => runSerially(goOffline),
+    endUnconfirmedShift,
+  };
 }

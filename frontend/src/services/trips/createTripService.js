@@ -2,7 +2,6 @@ import { getEventErrorCode } from '../../utils/tripRules.js';
 import { postAcceptance } from '../api/tripsApi.js';
 import { createSerialExecutor } from '../core/concurrency.js';
 import { ServiceError } from '../core/errors.js';
-import { isWaiting } from '../queue/queueItems.js';
 import { applyPendingWrites } from '../state/applyPendingWrites.js';
 import { getRecentTrips } from '../state/createDriverState.js';
 
@@ -36,21 +35,9 @@ export function createTripService({
     return isRecent ? { lat: position.lat, lng: position.lng } : { lat: null, lng: null };
   }
 
-  function hasWaitingShiftWrite() {
-    return writeQueue.items
-      .getSnapshot()
-      .some((item) => SHIFT_WRITE_TYPES.includes(item.type) && isWaiting(item));
-  }
-
   /** Never queued: without the server's answer, two drivers could drive to one passenger. */
   async function acceptOffer(offer) {
-    if (hasWaitingShiftWrite()) await writeQueue.flushNow();
-    if (hasWaitingShiftWrite()) {
-      throw new ServiceError(
-        'network-unavailable',
-        `A shift write must be sent before offerId '${offer.offerId}'`,
-      );
-    }
+    await writeQueue.flushRequiredItems(({ type }) => SHIFT_WRITE_TYPES.includes(type));
     if (lastAcceptance?.offerId !== offer.offerId) {
       lastAcceptance = { ...buildTripWrite(offer), ...getRecentCoordinates() };
     }
@@ -85,7 +72,12 @@ export function createTripService({
     await files.saveFile(signatureUri, fileName).catch((cause) => {
       throw new ServiceError('storage-failed', `Saving file '${fileName}' failed`, { cause });
     });
-    await uploadQueue.enqueue('signature', { id, tripId: trip.id, offerId: trip.offerId, fileName });
+    try {
+      await uploadQueue.enqueue('signature', { id, tripId: trip.id, offerId: trip.offerId, fileName });
+    } catch (error) {
+      await files.deleteFile(fileName);
+      throw error;
+    }
   }
 
   async function recordEvent({ offerId }, type, { reason, signatureStatus, signatureUri } = {}) {

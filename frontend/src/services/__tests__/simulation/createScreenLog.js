@@ -1,11 +1,14 @@
 import { isTripActive } from '../../../utils/tripRules.js';
+import { getCachedDriver } from '../support/createHarness.js';
 
 /** An offer has no events, each stage and wait adds one, and an ended trip is past them all. */
 const getProgress = (trip) =>
   trip.events.length === 0 || isTripActive(trip) ? trip.events.length : Infinity;
 
-function isFirstDriverSignedIn({ auth, account }) {
-  return auth.store.getSnapshot().status === 'signedIn' && account.getDriver().username === 'maria';
+function isFirstDriverSignedIn(services) {
+  return (
+    services.auth.store.getSnapshot().status === 'signedIn' && getCachedDriver(services).username === 'maria'
+  );
 }
 
 /** Records what the driver sees, across restarts and sign-ins. */

@@ -1,3 +1,5 @@
+import { QUEUE_KEY_PREFIX } from '../../storage/storageKeys.js';
+
 function describeMilestone({ type, reason, at, startedAt, endedAt }) {
   if (startedAt) return `${startedAt} shift_start`;
   if (endedAt) return `${endedAt} shift_end`;
@@ -11,15 +13,22 @@ function isTappedMilestone({ offerId, type, reason, dispatchShiftId }) {
 }
 
 /** Lists the writes that the app confirmed to the driver and those that took effect, in the same form. */
-export function createWriteLog({ device, server, getTimestamp }) {
+export function createWriteLog({ device, server, getTimestamp, isSignedIn }) {
   const { account, otherAccount } = server;
   const attempts = [];
   const storedFixesById = new Map();
+  // The end of an auth session also ends an unconfirmed shift, which is no tap of its own.
+  const impliedShiftEnds = new Set();
 
   device.storage.setCallInterceptor((methodName, key, text) => {
-    if (methodName !== 'setItem' || !key.endsWith('/fixes')) return;
-    JSON.parse(text).value.payload.forEach((fix) => storedFixesById.set(fix.id, fix));
+    if (methodName !== 'setItem' || !key.startsWith(QUEUE_KEY_PREFIX)) return;
+    const { payload } = JSON.parse(text).value;
+    if (key.endsWith('/fixes')) payload.forEach((fix) => storedFixesById.set(fix.id, fix));
+    if (key.endsWith('/shift_end') && !isSignedIn()) impliedShiftEnds.add(describeMilestone(payload));
   });
+
+  const omitImpliedShiftEnds = (descriptions) =>
+    descriptions.filter((description) => !impliedShiftEnds.has(description));
 
   /** The outcome stays 'unknown' when the process dies first. Such a write may take effect at most once. */
   async function trackAttempt({ kind, description, result, failureOutcome }) {
@@ -64,7 +73,7 @@ export function createWriteLog({ device, server, getTimestamp }) {
 
   function getRecordedWrites() {
     return {
-      milestones: listAttempts('milestones', 'recorded'),
+      milestones: omitImpliedShiftEnds(listAttempts('milestones', 'recorded')),
       messages: listAttempts('messages', 'recorded'),
       signatures: listAttempts('signatures', 'recorded'),
       fixes: [...storedFixesById.values()].filter((fix) => !isAfterDispatchEnd(fix)).map(({ at }) => at),
@@ -79,7 +88,7 @@ export function createWriteLog({ device, server, getTimestamp }) {
       .map(({ sentAt, body }) => `${sentAt} ${body}`);
     const signatures = await Promise.all(account.signatures.map(({ file }) => file.text()));
     return {
-      milestones: omitUnknownAttempts('milestones', milestones),
+      milestones: omitUnknownAttempts('milestones', omitImpliedShiftEnds(milestones)),
       messages: omitUnknownAttempts('messages', messages),
       signatures: omitUnknownAttempts('signatures', signatures),
       fixes: account.fixes.map(({ at }) => at),

@@ -1,5 +1,6 @@
 import { isWaitOpen } from '../../../utils/tripRules.js';
 import { PASSWORD } from '../support/builders.js';
+import { getCachedDriver } from '../support/createHarness.js';
 
 const NEXT_EVENT_TYPES = { en_route_pickup: 'arrived', arrived: 'on_board', on_board: 'completed' };
 
@@ -24,7 +25,7 @@ function goOnline({ services, state, writeLog }) {
 }
 
 /** What the signed-in driver can do. An action whose control is not on screen does nothing. */
-export const DRIVER_ACTIONS = {
+const DRIVER_ACTIONS = {
   doNothing() {},
   /** The most frequent action, so that schedules get through whole trips. */
   pressMainButton(context) {
@@ -63,6 +64,6 @@ export function runDriverAction(actionName, { services, writeLog }) {
     const username = ['signOut', 'doNothing'].includes(actionName) ? 'devon' : 'maria';
     return services.auth.signIn({ username, password: PASSWORD });
   }
-  if (services.account.getDriver().username === 'devon') return services.auth.signOut();
+  if (getCachedDriver(services).username === 'devon') return services.auth.signOut();
   return DRIVER_ACTIONS[actionName]({ services, writeLog, state: services.driverState.getSnapshot() });
 }

@@ -53,7 +53,7 @@ export const EXTERNAL_EVENTS = {
   toggleAppState: ({ device: { appState } }) =>
     appState.setState(appState.getState() === 'active' ? 'background' : 'active'),
   forceStopApp({ appProcess, device }) {
-    appProcess.kill();
+    appProcess.killProcess();
     device.location.stopUpdates();
     device.notifications.hideShiftNotification();
   },

@@ -3,7 +3,7 @@ import { MAX_RETRY_DELAY_MS } from '../../core/deadline.js';
 import { ServiceError } from '../../core/errors.js';
 import { formatTimestamp, PASSWORD, START_TIME_MS } from '../support/builders.js';
 import { createFakeServer } from '../support/createFakeServer.js';
-import { waitForIdle } from '../support/createHarness.js';
+import { getCachedDriver, waitForIdle } from '../support/createHarness.js';
 import { createFaultInjector } from './createFaultInjector.js';
 import { createScreenLog } from './createScreenLog.js';
 import { createWriteLog } from './createWriteLog.js';
@@ -27,10 +27,11 @@ export async function runSchedule(steps) {
   const device = createFakeDevice({ getBaseTimeMs: () => nowMs });
   const server = createFakeServer({ getNowMs: () => nowMs });
   const faults = createFaultInjector();
-  const writeLog = createWriteLog({ device, server, getTimestamp });
+  let appProcess = null;
+  const isSignedIn = () => appProcess.services.auth.isSignedIn();
+  const writeLog = createWriteLog({ device, server, getTimestamp, isSignedIn });
   const screenLog = createScreenLog({ device, getTimestamp });
   const unexpectedErrors = [];
-  let appProcess = null;
 
   const getAuthStatus = () => appProcess.services.auth.store.getSnapshot().status;
 
@@ -79,10 +80,10 @@ export async function runSchedule(steps) {
     faults.clearFaults();
     server.setReachable(true);
     await waitUntilRunning();
-    const { auth, account, messages, sync } = appProcess.services;
+    const { auth, messages, sync } = appProcess.services;
     await sync.refresh();
     await waitForIdle();
-    if (account.getDriver()?.username !== 'maria') {
+    if (getCachedDriver(appProcess.services)?.username !== 'maria') {
       await auth.signOut();
       await auth.signIn({ username: 'maria', password: PASSWORD });
     }
@@ -99,7 +100,7 @@ export async function runSchedule(steps) {
   await waitUntilRunning();
   for (const step of steps) await runStep(step);
   await drainQueues();
-  appProcess.kill();
+  appProcess.killProcess();
   if (unexpectedErrors.length > 0) throw unexpectedErrors[0];
 
   return {

@@ -30,13 +30,13 @@ function wrapMethods(adapter, methodNames, runCall) {
 export function startAppProcess({ device, server, faults }) {
   let isAlive = true;
 
-  function kill() {
+  function killProcess() {
     isAlive = false;
     services.stop();
   }
 
   function checkAlive() {
-    if (isAlive && faults.takeFault('process')) kill();
+    if (isAlive && faults.takeFault('process')) killProcess();
     return isAlive;
   }
 
@@ -79,5 +79,5 @@ export function startAppProcess({ device, server, faults }) {
   device.location.defineTask(services.tracking.handleLocationSamples);
   services.start();
 
-  return { services, kill, isAlive: () => isAlive };
+  return { services, killProcess, isAlive: () => isAlive };
 }

@@ -9,7 +9,8 @@ export function createFakeSockets({ authenticateToken, isReachable }) {
   let areSocketsEnabled = true;
 
   function storeMessage(account, payload) {
-    account.addRecord(account.messages, buildMessage({ ...payload, sender: 'driver' }));
+    const isRelayed = payload.channel === 'dispatch' || account.findTrip(payload.offerId).endedAt === null;
+    account.addRecord(account.messages, buildMessage({ ...payload, sender: 'driver', isRelayed }));
     return cloneJson({ message: account.messages.find(({ id }) => id === payload.id) });
   }
 

@@ -1,11 +1,14 @@
 import { setImmediate } from 'node:timers';
 import { createFakeDevice } from '../../../../../dev/fakes/createFakeDevice.js';
 import { createServices } from '../../createServices.js';
+import { QUERY_KEYS } from '../../storage/queryKeys.js';
 import { PASSWORD, START_TIME_MS } from './builders.js';
 import { createFakeServer } from './createFakeServer.js';
 
 /** The fakes do no I/O, so all work that can finish has finished after one turn of the event loop. */
 export const waitForIdle = () => new Promise((resolve) => setImmediate(resolve));
+
+export const getCachedDriver = ({ queryClient }) => queryClient.getQueryData(QUERY_KEYS.driver);
 
 /**
  * The real services on a fake phone and a fake server that share one manually advanced clock.
@@ -74,6 +77,7 @@ export function createHarness(deviceOptions = {}) {
     getNowMs,
     getState,
     getThreadIds,
+    getDriver: () => getCachedDriver(services),
     getAuth: () => services.auth.store.getSnapshot(),
     getTracking: () => services.tracking.store.getSnapshot(),
     getSyncStatus: () => services.sync.status.getSnapshot(),

@@ -10,5 +10,5 @@ test.each([
 
   await harness.setAppState('active');
 
-  expect(harness.services.account.getDriver().vehicle.label).toBe(expectedLabel);
+  expect(harness.getDriver().vehicle.label).toBe(expectedLabel);
 });

@@ -5,7 +5,7 @@ test('signing in loads the driver', async () => {
   const harness = await startSignedIn();
 
   expect(harness.getAuth().status).toBe('signedIn');
-  expect(harness.services.account.getDriver()).toMatchObject({ id: 'D-1' });
+  expect(harness.getDriver()).toMatchObject({ id: 'D-1' });
 });
 
 test('accepts a username with surrounding spaces', async () => {
@@ -63,7 +63,7 @@ test('a cold start without a network shows the stored driver, shift and trip', a
 
   await harness.startApp();
 
-  expect(harness.services.account.getDriver()).toMatchObject({ id: 'D-1' });
+  expect(harness.getDriver()).toMatchObject({ id: 'D-1' });
   expect(harness.getState()).toMatchObject({ availability: 'on_trip', activeTrip: { id: 'T-1' } });
 });
 
@@ -77,7 +77,6 @@ test('a secure store read error at start-up keeps the driver signed in', async (
 });
 
 test('the next cycle repeats a start-up that could not read storage', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const harness = await startOnTrip();
   harness.device.storage.failNextCall('getAllKeys');
   await harness.startApp();

@@ -35,14 +35,21 @@ test('signing out closes the socket', async () => {
   expect(harness.server.getSocketCount()).toBe(0);
 });
 
-test('signing out leaves no tokens, trips or messages on the phone', async () => {
+test('signing out removes the tokens', async () => {
+  const harness = await startSignedIn();
+
+  await harness.signOut();
+
+  expect(harness.device.secureStore.entries.size).toBe(0);
+});
+
+test('signing out leaves no trips, positions or messages on the phone', async () => {
   const harness = await startOnTrip();
   await harness.emitSample();
   await harness.sendMessage('Running late');
 
   await harness.signOut();
 
-  expect(harness.device.secureStore.entries.size).toBe(0);
   expect([...harness.device.storage.entries.keys()].sort()).toEqual(['auth', 'deactivations']);
 });
 

@@ -7,20 +7,29 @@ const TIMEOUT_MS = 180_000;
 const DATABASE_OVERHEAD_FACTOR = 2;
 const CAPACITY_BYTES = (DATABASE_SIZE_MB * 2 ** 20) / DATABASE_OVERHEAD_FACTOR;
 
-test(
-  "24 hours of fixes fit Android's storage and all upload after a restart",
-  async () => {
-    const harness = await startOnTrip({ id: crypto.randomUUID() });
-    await harness.setNetworkConnected(false);
-    await recordFixes(harness, DAY_FIX_COUNT);
-    const storedByteCount = [...harness.device.storage.entries].flat().join('').length;
-    await harness.startApp();
+jest.setTimeout(TIMEOUT_MS);
 
-    await harness.setNetworkConnected(true);
+async function startWithDayOfFixes() {
+  const harness = await startOnTrip({ id: crypto.randomUUID() });
+  await harness.setNetworkConnected(false);
+  await recordFixes(harness, DAY_FIX_COUNT);
+  return harness;
+}
 
-    expect(storedByteCount).toBeLessThan(CAPACITY_BYTES);
-    expect(harness.server.account.fixes.length).toBe(DAY_FIX_COUNT);
-    expect(harness.getPendingUpdates()).toEqual([]);
-  },
-  TIMEOUT_MS,
-);
+test("24 hours of fixes fit Android's storage", async () => {
+  const { device } = await startWithDayOfFixes();
+
+  const storedByteCount = [...device.storage.entries].flat().join('').length;
+
+  expect(storedByteCount).toBeLessThan(CAPACITY_BYTES);
+});
+
+test('24 hours of fixes all upload after a restart', async () => {
+  const harness = await startWithDayOfFixes();
+  await harness.startApp();
+
+  await harness.setNetworkConnected(true);
+
+  expect(harness.server.account.fixes.length).toBe(DAY_FIX_COUNT);
+  expect(harness.getPendingUpdates()).toEqual([]);
+});

@@ -64,3 +64,12 @@ test('the trip stays open when the image cannot be saved', async () => {
 
   expect(harness.getState().activeTrip.status).toBe('on_board');
 });
+
+test('an image whose upload cannot be queued does not stay on the phone', async () => {
+  const harness = await startWithPassengerOnBoard({ requiresSignature: true });
+  harness.device.storage.failNextCall('setItem');
+
+  await expect(harness.recordEvent('completed', SIGNATURE)).rejects.toMatchObject({ code: 'storage-failed' });
+
+  expect(harness.device.files.entries.size).toBe(0);
+});

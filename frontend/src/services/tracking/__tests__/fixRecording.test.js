@@ -47,12 +47,19 @@ test('a sample dated 1,024 weeks ago does not affect the next one', async () => 
   expect(harness.server.account.fixes).toMatchObject([{ at: formatTimestamp(START_TIME_MS) }]);
 });
 
-test('a fix worse than 100 m is kept with a flag, and neither sent nor counted', async () => {
+test('a fix worse than 100 m is kept with a flag', async () => {
   const harness = await startOnShift();
 
   await harness.emitSample({ accuracyM: 101 });
 
   expect(readInaccurateFixes(harness)).toMatchObject([{ accuracyM: 101, isInaccurate: true }]);
+});
+
+test('a fix worse than 100 m is not queued', async () => {
+  const harness = await startOnShift();
+
+  await harness.emitSample({ accuracyM: 101 });
+
   expect(harness.server.account.fixes).toEqual([]);
   expect(harness.getSyncStatus().waitingCount).toBe(0);
 });

@@ -73,12 +73,20 @@ test('a task error reports a revoked permission at once', async () => {
   expect(getLastHeartbeatStatus(harness)).toBe('degraded');
 });
 
-test('restoring location starts updates again and reports ok', async () => {
+test('restoring location starts updates again', async () => {
   const harness = await startOnShift();
   await changeSettings(harness, { areServicesEnabled: false });
 
   await changeSettings(harness, { areServicesEnabled: true });
 
   expect(harness.device.location.getStartCount()).toBe(2);
+});
+
+test('restoring location is reported as ok', async () => {
+  const harness = await startOnShift();
+  await changeSettings(harness, { areServicesEnabled: false });
+
+  await changeSettings(harness, { areServicesEnabled: true });
+
   expect(getLastHeartbeatStatus(harness)).toBe('ok');
 });

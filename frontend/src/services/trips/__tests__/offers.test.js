@@ -1,3 +1,4 @@
+import { waitForIdle } from '../../__tests__/support/createHarness.js';
 import { startOnTrip, startSignedIn, startWithOffer } from '../../__tests__/support/scenarios.js';
 
 const ACCEPT_ROUTE = 'POST /trips/{id}/accept';
@@ -62,6 +63,20 @@ test('an accept follows a shift write that is still queued', async () => {
   await harness.acceptOffer();
 
   expect(harness.server.requests.map(({ route }) => route)).toEqual(['POST /shifts', ACCEPT_ROUTE]);
+});
+
+test('an accept does not wait for the fixes behind a queued shift write', async () => {
+  const harness = await startSignedIn();
+  harness.server.dropNextResponse('POST /shifts');
+  await harness.goOnline();
+  await harness.emitSample();
+  await harness.offerTrip();
+  harness.server.holdNextResponse('POST /locations');
+
+  harness.acceptOffer();
+  await waitForIdle();
+
+  expect(harness.getState().activeTrip).toMatchObject({ id: 'T-1' });
 });
 
 test('encodes the trip id in the path', async () => {
