@@ -70,10 +70,6 @@ export function getEventErrorCode(trip, eventType, atMs) {
   return null;
 }
 
-export function isEventAllowed(trip, eventType, atMs) {
-  return getEventErrorCode(trip, eventType, atMs) === null;
-}
-
 /** Returns whether `atMs` lies between the acceptance of `trip` and its end. */
 export function wasTripActiveAt(trip, atMs) {
   const [acceptedEvent] = trip.events;
