@@ -1,4 +1,4 @@
-import { startOnTrip, startSignedIn } from '../../__tests__/support/scenarios.js';
+import { startOnTrip } from '../../__tests__/support/scenarios.js';
 
 /** Queues the event 'arrived', one fix and the event 'on_board' without a network. */
 async function startWithThreeItems() {
