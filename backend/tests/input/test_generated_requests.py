@@ -11,6 +11,7 @@ from hypothesis import HealthCheck, Phase, given, seed, settings, strategies
 from pydantic.alias_generators import to_camel
 from schemathesis import GenerationMode
 
+from curbline.auth.rate_limit import FAILURE_WINDOW
 from tests.input.openapi import DOCUMENTED_ROUTES, RESPONSE_CHECKS, get_definition, get_operation
 from tests.support.routes import parametrize_routes, prepare_valid_request
 
@@ -80,6 +81,8 @@ async def send_and_validate_cases(app, dispatch_client, server_url, route, cases
     status_codes = []
     for index, case in enumerate(cases):
         if index % BATCH_SIZE == 0:
+            # Otherwise the sign-in limit would refuse every batch after the first few.
+            app.state.context.clock.now += FAILURE_WINDOW
             valid_request = await prepare_valid_request(app, dispatch_client, route)
         if index % BATCH_SIZE < REAL_VALUE_CASE_COUNT:
             insert_real_values(case, valid_request)
