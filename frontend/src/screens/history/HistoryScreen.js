@@ -25,6 +25,11 @@ export default function HistoryScreen() {
   const refresh = useAction(() => query.refetch());
   const rows = buildSectionRows(query.shifts, (shift) => formatMonth(shift.startedAt, timeZone));
 
+  // The list reports its end again after each render, so a failed page would be requested in a loop.
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
+  }
+
   const heading = (
     <View style={styles.heading}>
       <AppText role="heading" variant="headline">
@@ -59,7 +64,7 @@ export default function HistoryScreen() {
         keyExtractor={(row) => row.item.id}
         ListHeaderComponent={heading}
         ListFooterComponent={<NextPageButton query={query} />}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        onEndReached={loadNextPage}
         refreshing={refresh.isPending}
         onRefresh={refresh.runAction}
         maintainVisibleContentPosition={SCROLL_OPTIONS}

@@ -55,6 +55,17 @@ describe('the shift list', () => {
     expect(server.getRequests('GET /shifts').at(-1).params.cursor).toBe(String(PAGE_SIZE));
   });
 
+  test('does not request a failed page again by itself', async () => {
+    const { server } = await openHistory({ shifts: TWO_PAGES_OF_SHIFTS });
+    server.refuseNextRequest('GET /shifts', 422, 'validation-failed');
+    await fireListEvent('endReached');
+    const requestCount = server.getRequests('GET /shifts').length;
+
+    await fireListEvent('endReached');
+
+    expect(server.getRequests('GET /shifts')).toHaveLength(requestCount);
+  });
+
   test('loads a failed page on a second attempt', async () => {
     const { server } = await openHistory({ shifts: TWO_PAGES_OF_SHIFTS });
     server.dropNextRequest('GET /shifts');
