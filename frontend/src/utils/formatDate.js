@@ -19,7 +19,8 @@ function formatInZone(formatName, at, timeZone) {
 
 /** Returns "9:40 AM". Here and below, `at` is an ISO 8601 string or epoch milliseconds. */
 export function formatTime(at, timeZone) {
-  return formatInZone('time', at, timeZone);
+  // A no-break space keeps AM or PM on the line of its time.
+  return formatInZone('time', at, timeZone).replace(/\s/, '\u00A0');
 }
 
 /** Returns "Thu, Jan 7". */

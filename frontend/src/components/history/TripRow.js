@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
 import { useRegion } from '../../hooks/useRegion.js';
 import { formatTime } from '../../utils/formatDate.js';
-import SplitRow from '../trips/SplitRow.js';
 import TripRoute from '../trips/TripRoute.js';
 import TripStatusBadge from '../trips/TripStatusBadge.js';
-import { AppText, Card, Icon } from '../ui/index.js';
+import { AppText, Card, Icon, SplitRow } from '../ui/index.js';
 
 /** One trip of a shift, with its outcome. */
 export default function TripRow({ trip }) {

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { useRegion } from '../../hooks/useRegion.js';
 import { formatTime } from '../../utils/formatDate.js';
 import { buildTimeline } from '../../utils/tripTimeline.js';
-import SplitRow from '../trips/SplitRow.js';
-import StepRow from '../trips/StepRow.js';
-import { AppText, Card } from '../ui/index.js';
+import { AppText, Card, SplitRow, StepRow } from '../ui/index.js';
 
 /** The milestones of `trip` with their times. */
 export default function TripTimeline({ trip }) {

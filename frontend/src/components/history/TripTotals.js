@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRegion } from '../../hooks/useRegion.js';
 import { formatDistance } from '../../utils/formatDistance.js';
-import SplitRow from '../trips/SplitRow.js';
-import { Card, StatTile } from '../ui/index.js';
+import { Card, SplitRow, StatTile } from '../ui/index.js';
 
 /** The wait minutes of `trip` and, once the server has measured it, the distance with the passenger. */
 export default function TripTotals({ trip }) {

@@ -97,7 +97,7 @@ export default function MessageComposer({ label, draft, onChangeDraft, onSend })
 const styles = StyleSheet.create({
   replies: { marginHorizontal: -SPACING.gutter },
   repliesContent: { flexGrow: 1, gap: 6, paddingHorizontal: SPACING.gutter },
-  reply: { flexGrow: 1, borderRadius: RADIUS.sheet },
+  reply: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.sheet },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   input: {
     ...TEXT_STYLES.bodyLarge,
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   emptyInput: { height: SIZES.button },
-  sendButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button, borderWidth: 0 },
+  sendButton: { width: SIZES.button, height: SIZES.button, borderRadius: RADIUS.button },
 });

@@ -4,8 +4,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { RADIUS, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import { AppText, Icon } from '../ui/index.js';
 
-/** An illustration that takes the free height, above a heading and its explanation. */
-export default function PermissionExplanation({ icon, tone, title, message }) {
+/** An illustration that takes the free height, above a heading, its explanation and any `instructions`. */
+export default function PermissionExplanation({ icon, tone, title, message, instructions }) {
   const { colors } = useAppTheme();
   const { foreground, background } = TONES[tone];
 
@@ -20,6 +20,7 @@ export default function PermissionExplanation({ icon, tone, title, message }) {
         {title}
       </AppText>
       <AppText color="onSurfaceVariant">{message}</AppText>
+      {instructions && <AppText variant="bodyStrong">{instructions}</AppText>}
     </>
   );
 }

@@ -17,15 +17,15 @@ function PermissionRow({ icon, hint, isGranted, ...rowProps }) {
 /** The permissions in the order of their system prompts, each with the answer to choose. */
 export default function PermissionList() {
   const { platform } = useServices();
-  const { foreground, background, notifications, isPrecise } = usePermissions();
+  const { foreground, background, notifications, isPrecise, areServicesEnabled } = usePermissions();
 
   return (
     <Card isPadded={false}>
       <PermissionRow
         icon="crosshairs-gps"
         title="Location"
-        hint="Choose “Precise”"
-        isGranted={foreground === 'granted' && isPrecise}
+        hint={areServicesEnabled ? 'Choose “Precise”' : 'Switched off on this phone'}
+        isGranted={foreground === 'granted' && isPrecise && areServicesEnabled}
       />
       <PermissionRow
         hasDivider

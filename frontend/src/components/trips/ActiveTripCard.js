@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ROUTES } from '../../constants/routes.js';
 import { useRegion } from '../../hooks/useRegion.js';
-import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
-import { formatCount } from '../../utils/formatCount.js';
 import { formatTime } from '../../utils/formatDate.js';
-import { joinDetails } from '../../utils/tripText.js';
 import { SectionLabel } from '../ui/index.js';
 import TripCard from './TripCard.js';
 import TripRoute from './TripRoute.js';
@@ -15,7 +12,6 @@ import TripStatusBadge from './TripStatusBadge.js';
 export default function ActiveTripCard({ trip }) {
   const navigation = useNavigation();
   const { timeZone } = useRegion();
-  const unreadCount = useUnreadCounts({ tripId: trip.id, offerId: trip.offerId }).total;
 
   return (
     <>
@@ -23,7 +19,7 @@ export default function ActiveTripCard({ trip }) {
       <TripCard
         title={trip.passengerFirstName}
         badge={<TripStatusBadge trip={trip} />}
-        linkLabel={joinDetails('Open trip', unreadCount > 0 && formatCount(unreadCount, 'new message'))}
+        linkLabel="Open trip"
         onPress={() => navigation.navigate(ROUTES.ACTIVE_TRIP)}
       >
         <TripRoute trip={trip} pickupDetail={formatTime(trip.scheduledPickupAt, timeZone)} />

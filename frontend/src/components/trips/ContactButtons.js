@@ -5,8 +5,7 @@ import { useRegion } from '../../hooks/useRegion.js';
 import { useServices } from '../../hooks/useServices.js';
 import ErrorBanner from '../ErrorBanner.js';
 import MessagesButton from '../messages/MessagesButton.js';
-import { AppText, Button } from '../ui/index.js';
-import SplitRow from './SplitRow.js';
+import { AppText, Button, SplitRow } from '../ui/index.js';
 
 /** The two ways to reach someone about `trip`. */
 export default function ContactButtons({ trip }) {

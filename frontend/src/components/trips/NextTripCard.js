@@ -12,7 +12,7 @@ import TripCard from './TripCard.js';
 import TripRoute from './TripRoute.js';
 
 /** Home's card for the earliest of `scheduledTrips`, which must not be empty. */
-export default function NextTripCard({ scheduledTrips }) {
+export default function NextTripCard({ scheduledTrips, isOnShift }) {
   const navigation = useNavigation();
   const { timeZone } = useRegion();
   const [trip] = scheduledTrips;
@@ -26,9 +26,9 @@ export default function NextTripCard({ scheduledTrips }) {
         linkLabel={joinDetails('Schedule', formatCount(scheduledTrips.length, 'trip'))}
         onPress={() => navigation.navigate(ROUTES.SCHEDULE)}
       >
-        <TripRoute trip={trip} />
+        <TripRoute trip={trip} pickupDetail={trip.passengerFirstName} />
         <AppText variant="caption" color="onSurfaceVariant">
-          Be online to get the offer before pickup.
+          {isOnShift ? 'You will get the offer before pickup.' : 'Go online before pickup to get the offer.'}
         </AppText>
       </TripCard>
     </>

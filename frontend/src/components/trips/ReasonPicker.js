@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { REASON_LABELS } from '../../constants/tripLabels.js';
 import { RADIUS, SIZES, SPACING, TEXT_STYLES, useAppTheme } from '../../theme/index.js';
-import { AppText } from '../ui/index.js';
+import { FormField } from '../ui/index.js';
 
 /** A required choice among the codes `reasons`, bound to the react-hook-form field `reason`. */
 export default function ReasonPicker({ control, reasons }) {
@@ -16,8 +16,7 @@ export default function ReasonPicker({ control, reasons }) {
   const colorStyle = { color: colors.onSurface, backgroundColor: colors.surface };
 
   return (
-    <View style={styles.field}>
-      <AppText variant="bodyStrong">Reason</AppText>
+    <FormField label="Reason" error={error}>
       <View style={[styles.outline, { borderColor: error ? colors.error : colors.outline }]}>
         <Picker
           accessibilityLabel="Reason"
@@ -34,17 +33,11 @@ export default function ReasonPicker({ control, reasons }) {
           ))}
         </Picker>
       </View>
-      {error && (
-        <AppText role="alert" aria-live="polite" variant="label" color="error">
-          {error.message}
-        </AppText>
-      )}
-    </View>
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm },
   outline: { overflow: 'hidden', paddingHorizontal: SPACING.sm, borderRadius: RADIUS.input, borderWidth: 1 },
   picker: { ...TEXT_STYLES.bodyLarge, minHeight: SIZES.button, borderWidth: 0 },
 });

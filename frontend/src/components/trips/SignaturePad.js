@@ -6,6 +6,7 @@ import { RADIUS, SPACING, useAppTheme } from '../../theme/index.js';
 import { AppText } from '../ui/index.js';
 
 const STROKE_WIDTH = 3;
+const MIN_PAD_HEIGHT = 120;
 
 /**
  * A surface to sign on. `path` is SVG path data, and `onDraw` gets each command to append to it. `ref` is
@@ -75,7 +76,7 @@ export default function SignaturePad({ ref, path, placeholder, onDraw }) {
 const styles = StyleSheet.create({
   pad: {
     flexGrow: 1,
-    minHeight: 120,
+    minHeight: MIN_PAD_HEIGHT,
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.card,

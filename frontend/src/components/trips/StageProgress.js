@@ -26,6 +26,6 @@ export default function StageProgress({ status }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', gap: 6 },
+  progress: { flex: 1, flexDirection: 'row', gap: 6 },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.pill },
 });

@@ -11,8 +11,7 @@ import { formatTime } from '../../utils/formatDate.js';
 import { getTripTarget } from '../../utils/tripRules.js';
 import { formatAppointment, joinDetails } from '../../utils/tripText.js';
 import ErrorBanner from '../ErrorBanner.js';
-import { AppText, Button, Card } from '../ui/index.js';
-import SplitRow from './SplitRow.js';
+import { AppText, Button, Card, SplitRow } from '../ui/index.js';
 import TripBadges from './TripBadges.js';
 import TripNotes from './TripNotes.js';
 

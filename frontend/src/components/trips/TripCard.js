@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { AppText, Card, Icon } from '../ui/index.js';
-import SplitRow from './SplitRow.js';
+import { AppText, Card, Icon, SplitRow } from '../ui/index.js';
 
 /** The layout of a trip on Home and in lists. With `onPress`, `linkLabel` names what the card opens. */
 export default function TripCard({ title, badge, linkLabel, onPress, children }) {

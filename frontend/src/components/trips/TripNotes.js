@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText } from '../ui/index.js';
 
 const MAX_UNCOLLAPSED_LENGTH = 120;
+const MAX_UNCOLLAPSED_LINE_COUNT = 3;
 const COLLAPSED_LINE_COUNT = 2;
 
 /** Dispatch's notes. Long ones start collapsed, so that they do not push controls off the screen. */
@@ -12,7 +13,10 @@ export default function TripNotes({ notes }) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (!notes) return null;
-  if (notes.length <= MAX_UNCOLLAPSED_LENGTH) return <AppText>{notes}</AppText>;
+
+  const isShort =
+    notes.length <= MAX_UNCOLLAPSED_LENGTH && notes.split('\n').length <= MAX_UNCOLLAPSED_LINE_COUNT;
+  if (isShort) return <AppText>{notes}</AppText>;
 
   return (
     <TouchableRipple role="button" aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>

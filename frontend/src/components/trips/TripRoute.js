@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { useRegion } from '../../hooks/useRegion.js';
 import { formatAppointment, joinDetails } from '../../utils/tripText.js';
-import { AppText } from '../ui/index.js';
-import StepRow from './StepRow.js';
+import { AppText, StepRow } from '../ui/index.js';
 
 function RouteStop({ caption, address, ...stepProps }) {
   return (

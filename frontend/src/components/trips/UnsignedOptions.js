@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIGNATURE_LABELS } from '../../constants/tripLabels.js';
 import { SPACING, useAppTheme } from '../../theme/index.js';
@@ -11,7 +11,7 @@ export default function UnsignedOptions({ signatureStatus, onSelect }) {
   const { colors } = useAppTheme();
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.options} contentContainerStyle={styles.row}>
+    <View role="radiogroup" style={styles.row}>
       {UNSIGNED_STATUSES.map((status) => (
         <Button
           key={status}
@@ -25,12 +25,11 @@ export default function UnsignedOptions({ signatureStatus, onSelect }) {
           style={[styles.option, status === signatureStatus && { borderColor: colors.primary }]}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexGrow: 0 },
   row: { flexDirection: 'row', gap: SPACING.sm },
   option: { flex: 1, paddingHorizontal: SPACING.xs, borderWidth: 2, borderColor: 'transparent' },
 });

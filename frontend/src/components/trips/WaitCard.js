@@ -7,8 +7,7 @@ import { formatTimer } from '../../utils/formatDuration.js';
 import { getWaitDurationMs, getWaitMinutes, isWaitOpen } from '../../utils/tripRules.js';
 import { joinDetails } from '../../utils/tripText.js';
 import ErrorBanner from '../ErrorBanner.js';
-import { Button, Card, StatTile } from '../ui/index.js';
-import SplitRow from './SplitRow.js';
+import { Button, Card, SplitRow, StatTile } from '../ui/index.js';
 
 const START_WAIT = { eventType: 'wait_start', label: 'Start wait', icon: 'play' };
 const STOP_WAIT = { eventType: 'wait_stop', label: 'Stop wait', icon: 'pause' };

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import IconButton from './IconButton.js';
 
 const TONE_ICONS = {
   neutral: 'information-outline',
@@ -14,9 +15,14 @@ const TONE_ICONS = {
   error: 'alert-circle-outline',
 };
 
+function invertTone({ foreground, background }) {
+  return { foreground: background, background: foreground };
+}
+
 /**
  * A notice in one of TONES, with either `onPress` or `onDismiss`. Screen readers say `announcement` whenever it
- * changes, so a banner whose title holds a running count passes a constant one.
+ * changes, so a banner whose title holds a running count passes a constant one. `isProminent` inverts the
+ * colors and enlarges the title, for news that a driver must notice from the wheel.
  */
 export default function Banner({
   title,
@@ -24,11 +30,12 @@ export default function Banner({
   tone = 'error',
   icon = TONE_ICONS[tone],
   announcement = title,
+  isProminent = false,
   onPress,
   onDismiss,
 }) {
   const { colors } = useAppTheme();
-  const { foreground, background } = TONES[tone];
+  const { foreground, background } = isProminent ? invertTone(TONES[tone]) : TONES[tone];
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
 
@@ -38,7 +45,7 @@ export default function Banner({
     <>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.text}>
-        <AppText role="alert" variant="label" {...textProps}>
+        <AppText role="alert" variant={isProminent ? 'row' : 'label'} {...textProps}>
           {title}
         </AppText>
         {message ? (
@@ -50,10 +57,10 @@ export default function Banner({
       {onPress && <Icon name="chevron-right" color={foreground} />}
       {onDismiss && (
         <IconButton
+          variant="plain"
           icon="close"
-          size={20}
-          accessibilityLabel="Dismiss"
-          iconColor={colors[foreground]}
+          label="Dismiss"
+          color={foreground}
           onPress={onDismiss}
           style={styles.dismissButton}
         />
@@ -88,10 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.banner,
   },
   text: { flex: 1, paddingVertical: 10 },
-  dismissButton: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    margin: 0,
-    marginRight: -SPACING.gap,
-  },
+  // The top of a tall banner is the only part that is in view without scrolling.
+  dismissButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginRight: -SPACING.gap },
 });

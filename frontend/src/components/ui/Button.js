@@ -1,7 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MAX_DISPLAY_FONT_SCALE,
+  RADIUS,
+  SIZES,
+  SPACING,
+  TONES,
+  useAppTheme,
+} from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
@@ -15,9 +23,24 @@ const VARIANTS = {
 };
 
 const BUTTON_SIZES = {
-  small: { minHeight: SIZES.touchTarget, textVariant: 'bodyStrong', iconSize: 20 },
-  medium: { minHeight: SIZES.button, textVariant: 'button', iconSize: 22 },
-  large: { minHeight: SIZES.largeButton, textVariant: 'status', iconSize: 24 },
+  small: {
+    minHeight: SIZES.touchTarget,
+    textVariant: 'bodyStrong',
+    iconSize: 20,
+    maxFontScale: MAX_CONTROL_FONT_SCALE,
+  },
+  medium: {
+    minHeight: SIZES.button,
+    textVariant: 'button',
+    iconSize: 22,
+    maxFontScale: MAX_CONTROL_FONT_SCALE,
+  },
+  large: {
+    minHeight: SIZES.largeButton,
+    textVariant: 'status',
+    iconSize: 24,
+    maxFontScale: MAX_DISPLAY_FONT_SCALE,
+  },
 };
 
 function getColorNames(variant, isDisabled) {
@@ -41,8 +64,8 @@ export default function Button({
 }) {
   const { colors } = useAppTheme();
   const { foreground, background, border } = getColorNames(variant, isDisabled);
-  const { minHeight, textVariant, iconSize } = BUTTON_SIZES[size];
-  const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+  const { minHeight, textVariant, iconSize, maxFontScale } = BUTTON_SIZES[size];
+  const textProps = { color: foreground, align: 'center', maxFontSizeMultiplier: maxFontScale };
 
   return (
     <TouchableRipple

@@ -1,26 +1,19 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { SPACING, useAppTheme } from '../../theme/index.js';
+import { useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
+import CenteredArea from './CenteredArea.js';
 
 /** Fills an area while its content loads. */
-export default function LoadingState({ label = 'Loading…' }) {
+export default function LoadingState({ label }) {
   const { colors } = useAppTheme();
 
   return (
-    <View aria-busy style={styles.container}>
+    <CenteredArea aria-busy>
       <ActivityIndicator size="large" color={colors.primary} />
-      <AppText color="onSurfaceVariant">{label}</AppText>
-    </View>
+      <AppText color="onSurfaceVariant" align="center">
+        {label}
+      </AppText>
+    </CenteredArea>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.gap,
-    padding: SPACING.lg,
-  },
-});

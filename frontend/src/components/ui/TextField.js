@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { RADIUS, SPACING, useAppTheme } from '../../theme/index.js';
-import AppText from './AppText.js';
+import { RADIUS, SIZES, useAppTheme } from '../../theme/index.js';
+import FormField from './FormField.js';
 
 /** A labeled input bound to the react-hook-form field `name`, with its hint or error below it. */
 export default function TextField({ control, name, rules, label, hint, isPassword = false, ...inputProps }) {
@@ -21,12 +21,12 @@ export default function TextField({ control, name, rules, label, hint, isPasswor
       accessibilityLabel={isRevealed ? 'Hide characters' : 'Show characters'}
       forceTextInputFocus={false}
       onPress={() => setIsRevealed(!isRevealed)}
+      style={styles.revealButton}
     />
   );
 
   return (
-    <View style={styles.field}>
-      <AppText variant="bodyStrong">{label}</AppText>
+    <FormField label={label} hint={hint} error={error}>
       <TextInput
         ref={ref}
         mode="outlined"
@@ -44,21 +44,11 @@ export default function TextField({ control, name, rules, label, hint, isPasswor
         style={{ backgroundColor: colors.surface }}
         {...inputProps}
       />
-      {error && (
-        <AppText role="alert" aria-live="polite" variant="label" color="error">
-          {error.message}
-        </AppText>
-      )}
-      {hint && !error && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {hint}
-        </AppText>
-      )}
-    </View>
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.sm },
+  revealButton: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADIUS.pill },
   outline: { borderRadius: RADIUS.input },
 });

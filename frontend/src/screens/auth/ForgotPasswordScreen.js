@@ -1,17 +1,15 @@
 import { useForm } from 'react-hook-form';
 
-import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton.js';
 import UsernameField from '../../components/auth/UsernameField.js';
 import Screen from '../../components/Screen.js';
 import { AppText, Button } from '../../components/ui/index.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export default function ForgotPasswordScreen({ navigation, route }) {
   const { auth } = useServices();
-  const { isOffline } = useConnectivity();
   const { control, handleSubmit } = useForm({ defaultValues: { username: route.params.username } });
 
   function openCodeStep({ username }) {
@@ -25,15 +23,12 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   const submitForm = handleSubmit(codeRequest.runAction);
 
   const footer = (
-    <>
-      <AuthErrorBanner errorCode={codeRequest.errorCode} />
-      <Button
-        label="Send code"
-        isDisabled={isOffline}
-        isLoading={codeRequest.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <AuthSubmitButton
+      label="Send code"
+      errorCode={codeRequest.errorCode}
+      isLoading={codeRequest.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton.js';
 import NewPasswordField from '../../components/auth/NewPasswordField.js';
 import DiscardGuard from '../../components/DiscardGuard.js';
 import Screen from '../../components/Screen.js';
@@ -49,15 +49,12 @@ export default function ResetPasswordScreen({ navigation, route }) {
   }
 
   const footer = (
-    <>
-      <AuthErrorBanner errorCode={passwordReset.errorCode ?? codeRequest.errorCode} />
-      <Button
-        label="Set password"
-        isDisabled={isOffline}
-        isLoading={passwordReset.isPending}
-        onPress={submitForm}
-      />
-    </>
+    <AuthSubmitButton
+      label="Set password"
+      errorCode={passwordReset.errorCode ?? codeRequest.errorCode}
+      isLoading={passwordReset.isPending}
+      onPress={submitForm}
+    />
   );
 
   return (

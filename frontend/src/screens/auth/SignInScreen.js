@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AuthErrorBanner from '../../components/auth/AuthErrorBanner.js';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton.js';
 import SignInHeader from '../../components/auth/SignInHeader.js';
 import UsernameField from '../../components/auth/UsernameField.js';
 import ScreenBody from '../../components/ScreenBody.js';
@@ -54,10 +54,9 @@ export default function SignInScreen({ navigation, route }) {
             returnKeyType="go"
             onSubmitEditing={isOffline ? undefined : submitForm}
           />
-          <AuthErrorBanner errorCode={signIn.errorCode ?? SIGN_OUT_ERROR_CODES[signOutReason]} />
-          <Button
+          <AuthSubmitButton
             label="Sign in"
-            isDisabled={isOffline}
+            errorCode={signIn.errorCode ?? SIGN_OUT_ERROR_CODES[signOutReason]}
             isLoading={signIn.isPending}
             onPress={submitForm}
             style={styles.submitButton}

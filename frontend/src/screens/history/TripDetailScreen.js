@@ -36,10 +36,10 @@ export default function TripDetailScreen({ route }) {
       onRefresh={() => query.refetch()}
     >
       <RefreshErrorBanner query={query} />
-      <TripBadges trip={trip} kinds={['service', 'mobility', 'passengers']}>
-        <TripStatusBadge trip={trip} />
-      </TripBadges>
       <Card>
+        <TripBadges trip={trip} kinds={['service', 'mobility', 'passengers']}>
+          <TripStatusBadge trip={trip} />
+        </TripBadges>
         <TripRoute trip={trip} pickupDetail={formatDayAndTime(trip.scheduledPickupAt, timeZone)} />
       </Card>
       {wasAccepted && <TripTotals trip={trip} />}

@@ -31,7 +31,7 @@ export default function HomeScreen() {
       <ShiftCard />
       {activeTrip && <ActiveTripCard trip={activeTrip} />}
       {!activeTrip && hasEndedTripInShift && <EndedTripCard trip={lastEndedTrip} />}
-      {hasScheduledTrips && <NextTripCard scheduledTrips={scheduledTrips} />}
+      {hasScheduledTrips && <NextTripCard scheduledTrips={scheduledTrips} isOnShift={Boolean(shift)} />}
       {!activeTrip && !hasScheduledTrips && (
         <Card>
           <EmptyState icon="sign-direction" title="No trips assigned. Stay online to receive trips." />

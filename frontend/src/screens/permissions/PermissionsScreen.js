@@ -61,7 +61,8 @@ export default function PermissionsScreen({ navigation, route }) {
           icon={refusal.icon}
           tone="warning"
           title={refusal.title}
-          message={`${refusal.reason} ${refusal[platform]}`}
+          message={refusal.reason}
+          instructions={refusal[platform]}
         />
       ) : (
         <PermissionExplanation icon="map-marker-radius" tone="primary" {...PERMISSION_DISCLOSURE} />

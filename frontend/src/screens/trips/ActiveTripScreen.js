@@ -3,9 +3,9 @@ import Screen from '../../components/Screen.js';
 import ContactButtons from '../../components/trips/ContactButtons.js';
 import NoShowButton from '../../components/trips/NoShowButton.js';
 import StageButton from '../../components/trips/StageButton.js';
-import StageProgress from '../../components/trips/StageProgress.js';
 import TargetCard from '../../components/trips/TargetCard.js';
 import TripOverview from '../../components/trips/TripOverview.js';
+import TripToolbar from '../../components/trips/TripToolbar.js';
 import WaitCard from '../../components/trips/WaitCard.js';
 import { STATUS_LABELS } from '../../constants/tripLabels.js';
 import { useDeviceViews } from '../../hooks/useDeviceViews.js';
@@ -19,6 +19,7 @@ export default function ActiveTripScreen() {
   if (!trip) return null;
 
   const canWait = trip.requiresWait && Boolean(getNextStatus(trip.status, 'wait_start'));
+  const isAtPickup = trip.status === 'arrived';
 
   return (
     <Screen
@@ -27,12 +28,14 @@ export default function ActiveTripScreen() {
       footer={<StageButton trip={trip} />}
     >
       <KeepAwake />
-      <StageProgress status={trip.status} />
+      <TripToolbar trip={trip} />
       <TripOverview trip={trip} />
+      {/* At the pickup the wait matters more than the address, and a small screen shows only one. */}
+      {canWait && isAtPickup && <WaitCard trip={trip} />}
       <TargetCard trip={trip} />
-      {canWait && <WaitCard trip={trip} />}
+      {canWait && !isAtPickup && <WaitCard trip={trip} />}
       <ContactButtons trip={trip} />
-      {trip.status === 'arrived' && <NoShowButton trip={trip} />}
+      {isAtPickup && <NoShowButton trip={trip} />}
     </Screen>
   );
 }

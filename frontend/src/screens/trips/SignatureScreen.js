@@ -5,6 +5,7 @@ import DiscardGuard from '../../components/DiscardGuard.js';
 import ErrorBanner from '../../components/ErrorBanner.js';
 import Screen from '../../components/Screen.js';
 import SignaturePad from '../../components/trips/SignaturePad.js';
+import SignatureStatement from '../../components/trips/SignatureStatement.js';
 import UnsignedOptions from '../../components/trips/UnsignedOptions.js';
 import { Button } from '../../components/ui/index.js';
 import { SIGNATURE_LABELS } from '../../constants/tripLabels.js';
@@ -60,10 +61,11 @@ export default function SignatureScreen() {
   return (
     <Screen title="Signature" trailing={clearButton} footer={footer} isScrollable={false}>
       <View style={styles.body}>
+        <SignatureStatement trip={trip} />
         <SignaturePad
           ref={padRef}
           path={path}
-          placeholder={SIGNATURE_LABELS[status] ?? `${trip.passengerFirstName}, please sign here`}
+          placeholder={SIGNATURE_LABELS[status] ?? 'Please sign here'}
           onDraw={(command) =>
             setSignature((current) => ({ status: 'signed', path: current.path + command }))
           }
@@ -80,5 +82,11 @@ export default function SignatureScreen() {
 
 const styles = StyleSheet.create({
   clearButton: { paddingHorizontal: 6 },
-  body: { flex: 1, gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
+  body: {
+    flex: 1,
+    overflow: 'hidden',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+  },
 });

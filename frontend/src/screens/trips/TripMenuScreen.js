@@ -12,7 +12,7 @@ export default function TripMenuScreen({ navigation }) {
   const canHandBack = Boolean(getNextStatus(trip.status, 'unassigned'));
 
   return (
-    <Sheet title="This trip" onClose={() => navigation.goBack()}>
+    <Sheet title="Trip options" onClose={() => navigation.goBack()}>
       <Card isPadded={false}>
         <ListRow
           leading={<IconTile icon="text-box-outline" />}
@@ -31,8 +31,8 @@ export default function TripMenuScreen({ navigation }) {
         )}
         <ListRow
           hasDivider
-          leading={<IconTile icon="close-thick" tone="error" />}
-          title="Cancel"
+          leading={<IconTile icon="cancel" tone="error" />}
+          title="Cancel trip"
           subtitle="The ride will not happen"
           onPress={() => navigation.replace(ROUTES.TRIP_REASON, { action: 'cancel', offerId })}
         />

@@ -1,12 +1,11 @@
 import { formatDay, formatDayAndTime, formatMonth, formatTime, getDayKey } from '../formatDate.js';
 
-// \s also matches the narrow no-break space that some ICU versions put before AM and PM.
 test.each([
-  ['America/Chicago', /^10:40\sAM$/],
-  ['America/New_York', /^11:40\sAM$/],
-  ['America/Jamaica', /^10:40\sAM$/],
-])('formats a summer time in %s', (timeZone, expectedPattern) => {
-  expect(formatTime('2027-07-07T15:40:00Z', timeZone)).toMatch(expectedPattern);
+  ['America/Chicago', '10:40\u00A0AM'],
+  ['America/New_York', '11:40\u00A0AM'],
+  ['America/Jamaica', '10:40\u00A0AM'],
+])('formats a summer time in %s', (timeZone, expectedText) => {
+  expect(formatTime('2027-07-07T15:40:00Z', timeZone)).toBe(expectedText);
 });
 
 test('formats the day in the zone when UTC has passed midnight', () => {
@@ -16,7 +15,7 @@ test('formats the day in the zone when UTC has passed midnight', () => {
 test('formats the day and time of epoch milliseconds', () => {
   const atMs = Date.parse('2027-01-07T15:40:00Z');
 
-  expect(formatDayAndTime(atMs, 'America/Chicago')).toMatch(/^Thu, Jan 7, 9:40\sAM$/);
+  expect(formatDayAndTime(atMs, 'America/Chicago')).toBe('Thu, Jan 7, 9:40\u00A0AM');
 });
 
 test('formats the month in the zone when UTC has entered a new year', () => {

@@ -9,7 +9,7 @@ test.each([
 });
 
 test.each([
-  [{ scheduledPickupAt: '2027-01-04T15:40:00Z' }, 'Pickup time: 10:40 AM'],
+  [{ scheduledPickupAt: '2027-01-04T15:40:00Z' }, 'Pickup time: 10:40\u00A0AM'],
   [{ appointmentAt: null }, 'Appointment: none'],
   [{ notes: 'Ring twice' }, ''],
 ])('formats the changed value %j as "%s"', (trip, expectedText) => {

@@ -26,6 +26,18 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('lists the milestones in order', async () => {
+  await openDetails(await startAfterTrip());
+
+  const labels = screen.getAllByText(/^(Accepted|Arrived at pickup|Passenger on board)$/);
+
+  expect(labels.map((label) => label.props.children)).toEqual([
+    'Accepted',
+    'Arrived at pickup',
+    'Passenger on board',
+  ]);
+});
+
 test('shows the time of a completion that is still queued', async () => {
   const harness = await startWithPassengerOnBoard();
   await harness.setNetworkConnected(false);

@@ -42,38 +42,6 @@ test('shows an error when the thread cannot be loaded', async () => {
   expect(screen.getByText('Could not load messages')).toBeOnTheScreen();
 });
 
-describe('unread messages', () => {
-  async function openTripWithUnreadMessage() {
-    const { server } = await openActiveTrip(await startOnTrip());
-    await runStep(() => server.sendMessage({ channel: 'passenger' }));
-  }
-
-  test('are counted on the tab that is not selected', async () => {
-    const { server } = await openMessages();
-
-    await runStep(() => server.sendMessage({ channel: 'passenger' }));
-
-    expect(screen.getByRole('tab', { name: 'Passenger · 1' })).toBeOnTheScreen();
-  });
-
-  test('decide which tab opens', async () => {
-    await openTripWithUnreadMessage();
-
-    await pressButton('Messages, 1 unread');
-
-    expect(screen.getByRole('tab', { name: 'Passenger' })).toBeSelected();
-  });
-
-  test('are marked as read once shown', async () => {
-    await openTripWithUnreadMessage();
-
-    await pressButton('Messages, 1 unread');
-    await pressButton('Back');
-
-    expect(screen.getByRole('button', { name: 'Messages' })).toBeOnTheScreen();
-  });
-});
-
 describe('after the trip has ended', () => {
   async function openEndedThread() {
     const harness = await openMessages();

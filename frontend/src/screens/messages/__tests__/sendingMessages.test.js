@@ -73,6 +73,11 @@ describe('a draft', () => {
     await openWithDraft();
 
     expect(screen.getByText('11/500')).toBeOnTheScreen();
+  });
+
+  test('cannot exceed 500 characters', async () => {
+    await openWithDraft();
+
     expect(screen.getByLabelText('Message dispatch')).toHaveProp('maxLength', 500);
   });
 

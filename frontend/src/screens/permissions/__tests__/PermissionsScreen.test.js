@@ -58,6 +58,12 @@ test.each([
   expect(harness.getState().shift).toBeNull();
 });
 
+test('does not list location as allowed while it is switched off', async () => {
+  await openPrimer({ areServicesEnabled: false });
+
+  expect(screen.getByText('Switched off on this phone')).toBeOnTheScreen();
+});
+
 test("opens the phone's settings after a refusal", async () => {
   const { device } = await openPrimer({ background: 'denied' });
   await pressButton('Continue');

@@ -117,6 +117,12 @@ test('shows the route on a build without a map', async () => {
   expect(screen.getByText(DROPOFF.address)).toBeOnTheScreen();
 });
 
+test('collapses short notes of many lines', async () => {
+  await openActiveTrip(await startOnTrip({ notes: 'Gate 4471\nRamp\nWalker\nOxygen' }));
+
+  expect(screen.getByText('Read all notes')).toBeOnTheScreen();
+});
+
 test('expands long notes', async () => {
   const notes = 'Ring twice and wait for the aide.'.repeat(10);
   await openActiveTrip(await startOnTrip({ notes }));

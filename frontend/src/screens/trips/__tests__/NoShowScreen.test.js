@@ -34,6 +34,13 @@ test('records a no-show after the confirmation', async () => {
   await pressButton('Record no-show');
 
   expect(getServerTrip(harness).status).toBe('no_show');
+});
+
+test('confirms a recorded no-show on Home', async () => {
+  await openConfirmation();
+
+  await pressButton('Record no-show');
+
   expect(screen.getByText('No-show recorded')).toBeOnTheScreen();
 });
 

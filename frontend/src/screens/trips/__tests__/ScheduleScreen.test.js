@@ -33,7 +33,7 @@ test('groups trips by the calendar day of the region', async () => {
   await pressButton(/Schedule/);
 
   const labels = screen.getAllByText(/^(Today|Tomorrow|[\d:]+ [AP]M)$/).map((text) => text.props.children);
-  expect(labels).toEqual(['Today', '11:00 AM', '8:00 PM', 'Tomorrow', '8:15 AM']);
+  expect(labels).toEqual(['Today', '11:00\u00A0AM', '8:00\u00A0PM', 'Tomorrow', '8:15\u00A0AM']);
 });
 
 test('opens without a network', async () => {

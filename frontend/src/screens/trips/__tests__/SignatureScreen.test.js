@@ -19,6 +19,14 @@ async function drawStroke() {
   await fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 130, pageY: 260 } });
 }
 
+test('tells the passenger what the signature confirms', async () => {
+  await openSignature();
+
+  expect(
+    screen.getByText('I, Dorothy, confirm that on Mon, Jan 4 I was driven to 600 Highland Avenue, Madison.'),
+  ).toBeOnTheScreen();
+});
+
 test('does not complete the trip before a signature or a choice', async () => {
   const harness = await openSignature();
 

@@ -7,7 +7,7 @@ import { getServerTrip, openActiveTrip, selectReason } from './tripSteps.js';
 
 async function openMenu(harness) {
   await openActiveTrip(harness);
-  await pressButton('Trip menu');
+  await pressButton('Trip options');
   return harness;
 }
 

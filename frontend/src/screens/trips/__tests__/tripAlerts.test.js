@@ -28,7 +28,7 @@ test.each([
 
 test('closes the trip and its menu when dispatch ends the trip', async () => {
   const harness = await openActiveTrip(await startOnTrip());
-  await pressButton('Trip menu');
+  await pressButton('Trip options');
 
   await runStep(() => harness.server.endTrip('cancelled'));
 

@@ -18,7 +18,14 @@ function TripAlert({ alert }) {
   const dismissal = useAction(() => trips.dismissAlert(alert.id));
 
   if (alert.type !== 'changed') {
-    return <Banner title={END_TITLES[alert.type]} message={alert.reason} onDismiss={dismissal.runAction} />;
+    return (
+      <Banner
+        isProminent
+        title={END_TITLES[alert.type]}
+        message={alert.reason}
+        onDismiss={dismissal.runAction}
+      />
+    );
   }
 
   const isActiveTrip = activeTrip?.offerId === alert.offerId;
