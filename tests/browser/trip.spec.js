@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { drawSignature } from './support/drawSignature.js';
 import { test } from './support/fixtures.js';
 import {
-  drawSignature,
   getTripCard,
   getVisibleText,
   pressButton,

@@ -2,6 +2,11 @@ export async function pressButton(container, name) {
   await container.getByRole('button', { name, exact: true }).click();
 }
 
+/** Waits until the button `name` is visible and enabled. */
+export async function waitForButton(container, name) {
+  await container.getByRole('button', { name, exact: true, disabled: false }).waitFor();
+}
+
 /** Excludes the screens below the current one, which stay in the document. */
 export function getVisibleText(page, text) {
   return page.getByText(text).filter({ visible: true });
@@ -41,7 +46,7 @@ export async function startTrip({ phone, dispatchPage, driver }, kindLabel = 'Me
   await startShift(phone);
   const tripId = await pushOffer(dispatchPage, driver, kindLabel);
   await pressButton(phone, 'Accept');
-  await phone.getByRole('button', { name: 'Arrived at pickup' }).waitFor();
+  await waitForButton(phone, 'Arrived at pickup');
   return tripId;
 }
 
@@ -49,13 +54,4 @@ export async function pressStageButtons(phone) {
   await pressButton(phone, 'Arrived at pickup');
   await pressButton(phone, 'Passenger on board');
   await pressButton(phone, 'Completed');
-}
-
-export async function drawSignature(phone) {
-  const signaturePad = phone.getByLabel('Signature pad');
-  await signaturePad.hover({ position: { x: 40, y: 120 } });
-  await phone.mouse.down();
-  await signaturePad.hover({ position: { x: 120, y: 40 } });
-  await signaturePad.hover({ position: { x: 260, y: 130 } });
-  await phone.mouse.up();
 }
