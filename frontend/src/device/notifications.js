@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { ensureChannel } from './notificationChannels.js';
 
 // Only a time-sensitive notification can pass an iPhone's Driving focus.
-const TIME_SENSITIVE_TYPES = ['offer', 'message', 'trip-alert'];
+const TIME_SENSITIVE_TYPES = ['offer', 'message', 'trip-alert', 'location-off'];
 
 function buildContent({ title, body, data }) {
   const interruptionLevel = TIME_SENSITIVE_TYPES.includes(data.type) ? 'timeSensitive' : 'active';

@@ -39,6 +39,7 @@ test.each([
 test.each([
   ['offer', 'offers', 'timeSensitive'],
   ['message', 'alerts', 'timeSensitive'],
+  ['location-off', 'alerts', 'timeSensitive'],
   ['unsent-updates', 'alerts', 'active'],
 ])('posts type %s with sound on channel %s as %s', async (type, channelId, interruptionLevel) => {
   await showNotification(buildNotification(type));
