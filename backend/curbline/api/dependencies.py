@@ -3,6 +3,7 @@
 They call `get_context` directly, because FastAPI resolves each nested dependency on every request.
 """
 
+from collections import Counter
 from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated, NamedTuple
@@ -15,7 +16,7 @@ from curbline.auth.api_keys import authenticate_api_key
 from curbline.auth.service import Account, authenticate_token, lock_authenticated_account
 from curbline.core.context import AppContext
 from curbline.core.database import open_transaction
-from curbline.core.errors import UnauthorizedError
+from curbline.core.errors import InvalidFieldError, UnauthorizedError
 from curbline.core.pagination import PageQuery
 
 bearer_scheme = HTTPBearer(auto_error=False, scheme_name="DriverToken")
@@ -41,6 +42,19 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield session
 
 
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+async def validate_unique_query_parameters(request: Request) -> None:
+    """FastAPI would apply only the last value of a repeated filter."""
+    value_counts = Counter(name for name, _ in request.query_params.multi_items())
+    for name, value_count in value_counts.items():
+        if value_count > 1:
+            raise InvalidFieldError(name, "The query parameter takes one value")
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
 Now = Annotated[datetime, Depends(get_now)]
 # With the default scope the commit would follow the response, and a failed commit would answer 200.
 Session = Annotated[AsyncSession, Depends(get_session, scope="function")]

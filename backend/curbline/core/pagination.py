@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from curbline.core.errors import InvalidFieldError
-from curbline.core.schemas import ApiModel, Text, Timestamp
+from curbline.core.schemas import ApiModel, StrictModel, Text, Timestamp
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 500
@@ -24,12 +24,13 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
 }
 
 ItemT = TypeVar("ItemT")
+PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 
-class PageQuery(ApiModel):
+class PageQuery(StrictModel):
     cursor: str | None = None
-    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class Page(ApiModel, Generic[ItemT]):

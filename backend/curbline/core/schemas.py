@@ -1,8 +1,35 @@
+import re
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
+
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
+# An unescaped "+" in a query string is decoded as a space.
+UNSIGNED_OFFSET_PATTERN = re.compile(r"(?P<time>:[\d.]+) (?P<offset>\d\d:\d\d)$")
+
+
+def normalize_timestamp(value: object) -> object:
+    """Require ISO 8601, because Pydantic reads a value such as 20300115 as Unix time."""
+    if isinstance(value, datetime):
+        return value
+    if not isinstance(value, str) or not ISO_DATE_PATTERN.match(value.strip()):
+        raise ValueError("Expected ISO 8601 with an offset, such as 2030-01-15T09:30:00-06:00")
+    return UNSIGNED_OFFSET_PATTERN.sub(r"\g<time>+\g<offset>", value.strip())
+
+
+# For Literal types, to which StringConstraints does not apply.
+ToLowerCase = BeforeValidator(lambda value: value.strip().lower() if isinstance(value, str) else value)
+ToUpperCase = BeforeValidator(lambda value: value.strip().upper() if isinstance(value, str) else value)
 
 # PostgreSQL cannot store NUL in a text column.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
@@ -18,6 +45,7 @@ Identifier = Annotated[
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    BeforeValidator(normalize_timestamp),
     AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
@@ -32,8 +60,8 @@ class ApiModel(BaseModel):
     )
 
 
-class DispatchRequest(ApiModel):
-    """Refuses unknown fields, so that a misspelled optional field is not silently dropped."""
+class StrictModel(ApiModel):
+    """Refuses unknown fields, so that a misspelled optional field or filter is not silently dropped."""
 
     model_config = ConfigDict(extra="forbid")
 

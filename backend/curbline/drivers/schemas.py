@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import MISSING, AfterValidator, EmailStr, Field, StringConstraints
 
-from curbline.core.schemas import ApiModel, DispatchRequest, Identifier, Label, Text
+from curbline.core.schemas import ApiModel, Identifier, Label, StrictModel, Text, ToUpperCase
 from curbline.drivers.models import DistanceUnit, DriverStatus, RegionCode
 
 Username = Annotated[Text, StringConstraints(min_length=1, max_length=254, to_lower=True)]
@@ -13,9 +13,10 @@ PhoneNumber = Annotated[
     str, StringConstraints(strip_whitespace=True, pattern=r"^\+?[0-9(][0-9 ().-]{1,28}[0-9]$")
 ]
 SeatCount = Annotated[int, Field(ge=1, le=100)]
+RegionCodeInput = Annotated[RegionCode, ToUpperCase]
 
 
-class EmergencyNumber(ApiModel):
+class EmergencyNumber(StrictModel):
     label: Label
     phone: PhoneNumber
 
@@ -29,12 +30,12 @@ class RegionResponse(ApiModel):
     emergency_numbers: list[EmergencyNumber]
 
 
-class RegionUpdate(DispatchRequest):
+class RegionUpdate(StrictModel):
     dispatch_phone: PhoneNumber | MISSING = MISSING
     emergency_numbers: Annotated[list[EmergencyNumber], Field(min_length=1, max_length=4)] | MISSING = MISSING
 
 
-class VehicleCreate(DispatchRequest):
+class VehicleCreate(StrictModel):
     id: Identifier
     label: Label
     plate: Label
@@ -42,7 +43,7 @@ class VehicleCreate(DispatchRequest):
     wheelchair: bool
 
 
-class VehicleUpdate(DispatchRequest):
+class VehicleUpdate(StrictModel):
     label: Label | MISSING = MISSING
     plate: Label | MISSING = MISSING
     capacity: SeatCount | MISSING = MISSING
@@ -57,21 +58,21 @@ class VehicleResponse(ApiModel):
     wheelchair: bool
 
 
-class DriverCreate(DispatchRequest):
+class DriverCreate(StrictModel):
     id: Identifier
     username: Username
     email: Email | None = None
     display_name: Label
-    region_code: RegionCode
+    region_code: RegionCodeInput
     vehicle_id: Identifier
     password: NewPassword | None = None
 
 
-class DriverUpdate(DispatchRequest):
+class DriverUpdate(StrictModel):
     username: Username | MISSING = MISSING
     email: Email | MISSING | None = MISSING
     display_name: Label | MISSING = MISSING
-    region_code: RegionCode | MISSING = MISSING
+    region_code: RegionCodeInput | MISSING = MISSING
     vehicle_id: Identifier | MISSING = MISSING
     password: NewPassword | MISSING = MISSING
 

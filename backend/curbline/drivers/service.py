@@ -1,3 +1,5 @@
+from collections.abc import Iterable
+
 from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,6 +22,12 @@ async def lock_active_driver(session: AsyncSession, driver_id: str) -> Driver:
     if driver.status != "active":
         raise AccountInactiveError
     return driver
+
+
+async def lock_drivers(session: AsyncSession, driver_ids: Iterable[str]) -> None:
+    """Locks in id order, so that two transactions with the same drivers cannot deadlock."""
+    for driver_id in sorted(set(driver_ids)):
+        await lock_row(session, Driver, driver_id)
 
 
 async def find_driver_by_login(session: AsyncSession, login: str) -> Driver | None:

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from itertools import pairwise
 from typing import NamedTuple
 
 from curbline.locations.geometry import get_distance_m
@@ -13,10 +12,11 @@ MAX_SAMPLING_GAP_SECONDS = 30
 # A right-angle turn has a ratio of 1.41.
 MAX_DETOUR_RATIO = 1.5
 
-# A standing receiver reports a small speed, and a larger one when its accuracy is poor.
+# A standing receiver usually reports a speed below this.
 MAX_DRIFT_SPEED_MPS = 2
-DRIFT_SPEED_MPS_PER_ACCURACY_M = 0.1
-# A single speed can be noise too, so the position must confirm it.
+# It sometimes reports a higher one, so the positions of up to two minutes each way must confirm a speed.
+NEIGHBOR_COUNT_PER_SIDE = 8
+# Position noise would inflate the sum of shorter steps.
 MIN_MOVING_STEP_M = 30
 # accuracy_m is a 68% confidence radius, which an hour of fixes exceeds many times.
 DRIFT_RADIUS_PER_ACCURACY = 3
@@ -68,9 +68,18 @@ def remove_jumps(points: Sequence[TrackPoint]) -> list[TrackPoint]:
     return track
 
 
-def is_moving(point: TrackPoint) -> bool:
-    drift_speed_mps = max(MAX_DRIFT_SPEED_MPS, DRIFT_SPEED_MPS_PER_ACCURACY_M * point.accuracy_m)
-    return point.speed_mps is not None and point.speed_mps > drift_speed_mps
+def get_drift_radius_m(first_accuracy_m: float, second_accuracy_m: float) -> float:
+    return max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * (first_accuracy_m + second_accuracy_m))
+
+
+def is_moving(track: Sequence[TrackPoint], index: int) -> bool:
+    """Return whether the point at `index` has a speed that a neighbor outside its drift radius confirms."""
+    point = track[index]
+    neighbors = track[max(0, index - NEIGHBOR_COUNT_PER_SIDE) : index + NEIGHBOR_COUNT_PER_SIDE + 1]
+    return (point.speed_mps or 0) > MAX_DRIFT_SPEED_MPS and any(
+        get_distance_m(point, neighbor) > get_drift_radius_m(point.accuracy_m, neighbor.accuracy_m)
+        for neighbor in neighbors
+    )
 
 
 def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:
@@ -86,11 +95,11 @@ def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:
     anchor = track[0]
     # The reported accuracy fluctuates faster than the error, so the worst since the anchor applies.
     worst_accuracy_m = 0.0
-    for previous, point in pairwise(track):
+    for index, point in enumerate(track[1:], start=1):
         worst_accuracy_m = max(worst_accuracy_m, point.accuracy_m)
-        drift_radius_m = DRIFT_RADIUS_PER_ACCURACY * (anchor.accuracy_m + worst_accuracy_m)
-        has_speed = is_moving(previous) or is_moving(point)
-        min_step_m = MIN_MOVING_STEP_M if has_speed else max(MIN_DRIFT_RADIUS_M, drift_radius_m)
+        drift_radius_m = get_drift_radius_m(anchor.accuracy_m, worst_accuracy_m)
+        has_speed = is_moving(track, index - 1) or is_moving(track, index)
+        min_step_m = MIN_MOVING_STEP_M if has_speed else drift_radius_m
         step_m = get_distance_m(anchor, point)
         if step_m > min_step_m:
             total_m += step_m

@@ -1,11 +1,11 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from curbline.core.pagination import PageQuery
-from curbline.core.schemas import ApiModel, Description, DispatchRequest, Identifier, Timestamp
+from curbline.core.schemas import ApiModel, Description, Identifier, StrictModel, Timestamp, ToLowerCase
 from curbline.messages.models import Channel, Sender
 
 
@@ -18,9 +18,11 @@ class DriverMessageCreate(ApiModel):
     sent_at: Timestamp
 
 
-class DispatchMessageCreate(DispatchRequest):
+class DispatchMessageCreate(StrictModel):
     id: UUID
-    channel: Channel = Field(description="On the passenger channel the sender is the passenger.")
+    channel: Annotated[Channel, ToLowerCase] = Field(
+        description="On the passenger channel the sender is the passenger."
+    )
     body: Description
     offer_id: Identifier | None = Field(
         default=None, description="Addresses a former driver of the trip. The default is its current driver."

@@ -1,11 +1,11 @@
 from datetime import datetime
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BaseModel, Field
 
 from curbline.core.pagination import PageQuery
-from curbline.core.schemas import ApiModel
+from curbline.core.schemas import ApiModel, ToLowerCase
 from curbline.outbox.models import DeliveryStatus
 
 
@@ -16,7 +16,7 @@ class Mail(BaseModel):
 
 
 class WebhookDeliveryQuery(PageQuery):
-    status: DeliveryStatus = Field(
+    status: Annotated[DeliveryStatus, ToLowerCase] = Field(
         default="failed", description="A delivery is 'pending' until it succeeds or its last retry fails."
     )
 

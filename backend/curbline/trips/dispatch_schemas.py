@@ -7,9 +7,18 @@ from uuid import UUID
 from pydantic import MISSING, Field, StringConstraints
 
 from curbline.core.pagination import PageQuery
-from curbline.core.schemas import ApiModel, Description, DispatchRequest, Identifier, Label, Text, Timestamp
+from curbline.core.schemas import (
+    ApiModel,
+    Description,
+    Identifier,
+    Label,
+    StrictModel,
+    Text,
+    Timestamp,
+    ToLowerCase,
+)
 from curbline.drivers.models import RegionCode
-from curbline.drivers.schemas import SeatCount
+from curbline.drivers.schemas import RegionCodeInput, SeatCount
 from curbline.trips.models import Actor, MobilityType, ServiceType, SignatureStatus
 from curbline.trips.rules import TripStatus
 from curbline.trips.schemas import Place, TripDetails, TripEventResponse
@@ -20,12 +29,21 @@ DEFAULT_OFFER_TIMEOUT_SECONDS = 60
 Notes = Annotated[Text, StringConstraints(max_length=2000)]
 CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
 NoShowWaitMinutes = Annotated[int, Field(ge=0, le=240)]
+ServiceTypeInput = Annotated[ServiceType, ToLowerCase]
+MobilityTypeInput = Annotated[MobilityType, ToLowerCase]
+# Only an offer can be declined or expired.
+TripStatusInput = Annotated[
+    Literal[
+        "unassigned", "offered", "en_route_pickup", "arrived", "on_board", "completed", "cancelled", "no_show"
+    ],
+    ToLowerCase,
+]
 
 
-class TripCreate(DispatchRequest):
+class TripCreate(StrictModel):
     id: Identifier
-    region_code: RegionCode
-    service_type: ServiceType
+    region_code: RegionCodeInput
+    service_type: ServiceTypeInput
     pickup: Place
     dropoff: Place
     scheduled_pickup_at: Timestamp
@@ -33,7 +51,7 @@ class TripCreate(DispatchRequest):
     external_reference: Label | None = None
     appointment_at: Timestamp | None = None
     passenger_count: SeatCount = 1
-    mobility_type: MobilityType = "ambulatory"
+    mobility_type: MobilityTypeInput = "ambulatory"
     notes: Notes = ""
     requires_wait: bool = False
     requires_signature: bool = False
@@ -41,8 +59,8 @@ class TripCreate(DispatchRequest):
     scheduled_driver_id: Identifier | None = None
 
 
-class TripUpdate(DispatchRequest):
-    service_type: ServiceType | MISSING = MISSING
+class TripUpdate(StrictModel):
+    service_type: ServiceTypeInput | MISSING = MISSING
     pickup: Place | MISSING = MISSING
     dropoff: Place | MISSING = MISSING
     scheduled_pickup_at: Timestamp | MISSING = MISSING
@@ -50,7 +68,7 @@ class TripUpdate(DispatchRequest):
     external_reference: Label | MISSING | None = MISSING
     appointment_at: Timestamp | MISSING | None = MISSING
     passenger_count: SeatCount | MISSING = MISSING
-    mobility_type: MobilityType | MISSING = MISSING
+    mobility_type: MobilityTypeInput | MISSING = MISSING
     notes: Notes | MISSING = MISSING
     requires_wait: bool | MISSING = MISSING
     requires_signature: bool | MISSING = MISSING
@@ -59,37 +77,29 @@ class TripUpdate(DispatchRequest):
 
 
 class TripQuery(PageQuery):
-    region_code: RegionCode | None = None
-    status: (
-        Literal[
-            "unassigned",
-            "offered",
-            "en_route_pickup",
-            "arrived",
-            "on_board",
-            "completed",
-            "cancelled",
-            "no_show",
-        ]
-        | None
-    ) = None
+    region_code: RegionCodeInput | None = None
+    status: TripStatusInput | None = None
     needs_review: bool | None = None
     pickup_from: Timestamp | None = None
     pickup_before: Timestamp | None = None
 
 
-class TripLogQuery(ApiModel):
+class SignatureQuery(StrictModel):
+    offer_id: Identifier | None = None
+
+
+class TripLogQuery(StrictModel):
     start_date: CalendarDate
     end_date: CalendarDate
 
 
-class OfferCreate(DispatchRequest):
+class OfferCreate(StrictModel):
     id: Identifier
     driver_id: Identifier | None = None
     timeout_seconds: int = Field(default=DEFAULT_OFFER_TIMEOUT_SECONDS, ge=10, le=600)
 
 
-class ReasonRequest(DispatchRequest):
+class ReasonRequest(StrictModel):
     reason: Description
 
 

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, raiseload
 
@@ -13,7 +13,7 @@ from curbline.drivers.service import increment_state_version
 from curbline.outbox.notifications import notify_driver
 from curbline.outbox.service import enqueue_webhook
 from curbline.trips.models import CURRENT_STATUSES, OPEN_STATUSES, Actor, Offer, build_status_filter
-from curbline.trips.rules import FINISHED_STATUSES, TripStatus, get_recorded_status
+from curbline.trips.rules import TripStatus
 
 WEBHOOK_TYPE_BY_END_STATUS = {"declined": "offer.declined", "expired": "offer.expired"}
 
@@ -43,6 +43,12 @@ def is_offer_overdue(offer: Offer, now: datetime) -> bool:
 
 def build_unexpired_filter(now: datetime) -> ColumnElement[bool]:
     return or_(Offer.status != "offered", Offer.expires_at > now)
+
+
+def build_open_offer_filter(driver_id: SQLColumnExpression[str], now: datetime) -> ColumnElement[bool]:
+    return exists().where(
+        Offer.driver_id == driver_id, build_status_filter(OPEN_STATUSES), build_unexpired_filter(now)
+    )
 
 
 def get_offer_status(offer: Offer, now: datetime) -> TripStatus:
@@ -97,19 +103,6 @@ async def load_offers_by_trip_id(
     for offer in offers.unique():
         offers_by_trip_id[offer.trip_id].append(offer)
     return offers_by_trip_id
-
-
-def get_billing_priority(offer: Offer) -> tuple[bool, bool, int]:
-    has_finished_trip = offer.ended_by == "driver" and offer.status in FINISHED_STATUSES
-    # A driver out of coverage can complete a trip that dispatch has cancelled or taken back.
-    has_recorded_completion = get_recorded_status(offer.events) == "completed"
-    return has_finished_trip, has_recorded_completion, offer.sequence_number
-
-
-def find_billable_offer(offers: Sequence[Offer]) -> Offer | None:
-    """Return the one of a trip's `offers` whose recorded work the trip log shows."""
-    accepted_offers = [offer for offer in offers if offer.accepted_at is not None]
-    return max(accepted_offers, key=get_billing_priority, default=None)
 
 
 async def publish_offer_change(

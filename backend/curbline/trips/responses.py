@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
+from curbline.trips.billing import find_billable_offer
 from curbline.trips.dispatch_schemas import DispatchTripResponse, OfferResponse
 from curbline.trips.models import CURRENT_STATUSES, Offer, Trip
 from curbline.trips.offers import get_offer_status, is_offer_overdue
@@ -59,25 +60,35 @@ def get_trip_status(trip: Trip, current_offer: Offer | None) -> TripStatus:
     return current_offer.status if current_offer else "unassigned"
 
 
+def get_scheduled_driver_id(trip: Trip, current_offer: Offer | None) -> str | None:
+    if current_offer is not None and current_offer.is_scheduled:
+        return current_offer.driver_id
+    return trip.scheduled_driver_id
+
+
 def build_dispatch_trip_response(
     trip: Trip, offers: Sequence[Offer], pickup_eta_at: datetime | None, now: datetime
 ) -> DispatchTripResponse:
-    current = next((offer for offer in offers if get_offer_status(offer, now) in CURRENT_STATUSES), None)
+    current_offer = next(
+        (offer for offer in offers if get_offer_status(offer, now) in CURRENT_STATUSES), None
+    )
+    # A finished trip reports the same work as its row in the trip log.
+    reported_offer = find_billable_offer(offers) if trip.is_finished else current_offer
     return DispatchTripResponse(
         **dict(build_trip_details(trip)),
         region_code=trip.region_code,
-        status=get_trip_status(trip, current),
-        scheduled_driver_id=current.driver_id
-        if current and current.is_scheduled
-        else trip.scheduled_driver_id,
-        cancel_reason=current.end_reason if current else trip.cancel_reason,
+        status=get_trip_status(trip, current_offer),
+        scheduled_driver_id=get_scheduled_driver_id(trip, current_offer),
+        cancel_reason=current_offer.end_reason if current_offer else trip.cancel_reason,
         offers=[build_offer_response(offer, now) for offer in offers],
         events=[event for offer in offers for event in build_event_responses(offer)],
-        wait_minutes=get_wait_minutes(current.events, current.ended_at) if current else 0,
+        wait_minutes=get_wait_minutes(reported_offer.events, reported_offer.ended_at)
+        if reported_offer
+        else 0,
         needs_review=any(offer.needs_review for offer in offers),
         pickup_eta_at=pickup_eta_at,
-        driver_id=current and current.driver_id,
-        vehicle_id=current and current.vehicle_id,
-        distance_m=current and current.distance_m,
-        signature_status=current and current.signature_status,
+        driver_id=reported_offer and reported_offer.driver_id,
+        vehicle_id=reported_offer and reported_offer.vehicle_id,
+        distance_m=reported_offer and reported_offer.distance_m,
+        signature_status=reported_offer and reported_offer.signature_status,
     )

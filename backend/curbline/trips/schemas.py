@@ -6,7 +6,15 @@ from uuid import UUID
 
 from pydantic import model_validator
 
-from curbline.core.schemas import ApiModel, Description, Identifier, Latitude, Longitude, Timestamp
+from curbline.core.schemas import (
+    ApiModel,
+    Description,
+    Identifier,
+    Latitude,
+    Longitude,
+    StrictModel,
+    Timestamp,
+)
 from curbline.trips.models import Actor, MobilityType, ServiceType, SignatureStatus
 from curbline.trips.rules import EventType, TripStatus
 
@@ -20,10 +28,17 @@ CancelReason = Literal[
 REASONS_BY_EVENT_TYPE = {"cancelled": get_args(CancelReason), "unassigned": get_args(DeclineReason)}
 
 
-class Place(ApiModel):
+class Place(StrictModel):
     address: Description
     lat: Latitude
     lng: Longitude
+
+    @model_validator(mode="after")
+    def validate_position(self) -> Self:
+        """A failed address lookup often yields 0/0, and the driver navigates by coordinates only."""
+        if (self.lat, self.lng) == (0, 0):
+            raise ValueError("lat and lng must not both be 0")
+        return self
 
 
 class OfferWrite(ApiModel):

@@ -39,10 +39,6 @@ async def list_scheduled_trips(session: AsyncSession, driver_id: str, now: datet
     return list(await session.scalars(SELECT_SCHEDULED_TRIPS, parameters))
 
 
-def build_upcoming_filter(now: datetime) -> ColumnElement[bool]:
-    return Trip.scheduled_pickup_at > now - SCHEDULE_GRACE_PERIOD
-
-
 def build_offer_exists_filter(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(Offer.trip_id == Trip.id, *conditions)
 

@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import get_row, has_column_values, insert_if_absent
 from curbline.core.errors import ConflictError, IdConflictError, NotFoundError
+from curbline.trips.billing import find_billable_offer
 from curbline.trips.models import Offer, Signature
-from curbline.trips.offers import find_billable_offer, load_offers_by_trip_id
+from curbline.trips.offers import load_offers_by_trip_id
 from curbline.trips.signature_files import get_image_path, validate_image, write_image
 
 

@@ -3,75 +3,29 @@
 from datetime import datetime
 from typing import Literal
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.hashing import compute_digest
 from curbline.core.database import assign_columns, get_row, insert_if_absent, lock_row
-from curbline.core.errors import ConflictError, IdConflictError
+from curbline.core.errors import IdConflictError
 from curbline.drivers.models import Driver
-from curbline.drivers.service import increment_state_version
 from curbline.locations.trip_distance import update_offer_distance
-from curbline.outbox.service import enqueue_webhook
 from curbline.trips.dispatch_schemas import TripCreate, TripUpdate
 from curbline.trips.eligibility import validate_driver_eligibility
 from curbline.trips.models import Offer, Trip
-from curbline.trips.offers import end_offer, expire_if_overdue, find_current_offer, publish_offer_change
-from curbline.trips.responses import get_trip_status
-from curbline.trips.rules import FINISHED_STATUSES
+from curbline.trips.offers import end_offer, publish_offer_change
+from curbline.trips.responses import get_scheduled_driver_id, get_trip_status
 from curbline.trips.service import get_trip_column_values
+from curbline.workflows.assignment import (
+    enqueue_trip_webhook,
+    lock_trip_drivers,
+    publish_schedule_change,
+    validate_trip_unassigned,
+    validate_trip_unfinished,
+)
 
 ELIGIBILITY_COLUMNS = {"scheduled_driver_id", "mobility_type", "passenger_count"}
-
-
-async def lock_trip_drivers(
-    session: AsyncSession, trip: Trip, now: datetime, new_driver_id: str | None = None
-) -> Offer | None:
-    """Lock every driver whom a change to the locked `trip` can affect, and return its current offer.
-
-    The locks are taken in id order, so two trips that exchange drivers cannot deadlock.
-    """
-    offer = await find_current_offer(session, trip.id)
-    driver_ids = {trip.scheduled_driver_id, offer.driver_id if offer else None, new_driver_id}
-    for driver_id in sorted(filter(None, driver_ids)):
-        await lock_row(session, Driver, driver_id)
-    if offer is None:
-        return None
-    # The end of a shift or a deactivation can have ended the offer before its driver was locked.
-    return await expire_if_overdue(session, await find_current_offer(session, trip.id), now)
-
-
-def validate_trip_unfinished(trip: Trip, offer: Offer | None) -> None:
-    status = get_trip_status(trip, offer)
-    if status in FINISHED_STATUSES:
-        raise ConflictError("trip-finished", f"Trip '{trip.id}' has the final status '{status}'")
-
-
-def validate_trip_unassigned(trip: Trip, offer: Offer | None) -> None:
-    validate_trip_unfinished(trip, offer)
-    if offer is not None:
-        raise ConflictError(
-            "trip-already-assigned",
-            f"Trip '{trip.id}' has status '{offer.status}' with driver '{offer.driver_id}'",
-        )
-
-
-async def publish_trip_change(session: AsyncSession, trip: Trip, offer: Offer | None, now: datetime) -> None:
-    if offer is not None:
-        await publish_offer_change(session, offer, "trip.updated", now, changed_by="dispatch")
-        return
-    data = {
-        "tripId": trip.id,
-        "offerId": None,
-        "driverId": None,
-        "status": get_trip_status(trip, None),
-        "reason": trip.cancel_reason,
-    }
-    enqueue_webhook(session, "trip.updated", data, now)
-
-
-async def publish_schedule_change(session: AsyncSession, trip: Trip) -> None:
-    if trip.scheduled_driver_id is not None:
-        await increment_state_version(session, trip.scheduled_driver_id)
 
 
 async def create_trip(session: AsyncSession, request: TripCreate) -> Trip:
@@ -92,12 +46,12 @@ async def create_trip(session: AsyncSession, request: TripCreate) -> Trip:
 
 async def update_trip(session: AsyncSession, trip_id: str, request: TripUpdate, now: datetime) -> Trip:
     trip = await lock_row(session, Trip, trip_id)
-    changes = {
-        name: value for name, value in get_trip_column_values(request).items() if getattr(trip, name) != value
-    }
+    values = get_trip_column_values(request)
+    offer = await lock_trip_drivers(session, trip, now, values.get("scheduled_driver_id"))
+    current_values = vars(trip) | {"scheduled_driver_id": get_scheduled_driver_id(trip, offer)}
+    changes = {name: value for name, value in values.items() if current_values[name] != value}
     if not changes:
         return trip
-    offer = await lock_trip_drivers(session, trip, now, changes.get("scheduled_driver_id"))
     # A broker's trip number is often corrected after the ride, for the claim.
     if changes.keys() != {"external_reference"}:
         validate_trip_unfinished(trip, offer)
@@ -113,7 +67,10 @@ async def update_trip(session: AsyncSession, trip_id: str, request: TripUpdate, 
         offer.allows_wait |= trip.requires_wait
         offer.min_no_show_wait_minutes = min(offer.min_no_show_wait_minutes, trip.no_show_wait_minutes)
     await publish_schedule_change(session, trip)
-    await publish_trip_change(session, trip, offer, now)
+    if offer is None:
+        enqueue_trip_webhook(session, trip, trip.cancel_reason, now)
+    else:
+        await publish_offer_change(session, offer, "trip.updated", now, changed_by="dispatch")
     return trip
 
 
@@ -152,5 +109,17 @@ async def release_trip(
     if offer is not None:
         await revoke_offer(session, offer, status, reason, now)
     if offer is None or offer.accepted_at is None:
-        await publish_trip_change(session, trip, None, now)
+        enqueue_trip_webhook(session, trip, reason, now)
     return trip
+
+
+async def release_scheduled_trips(session: AsyncSession, driver_id: str, now: datetime) -> None:
+    """Return a deactivated driver's scheduled trips to dispatch, since nobody would be offered them."""
+    trips = await session.scalars(
+        select(Trip)
+        .where(Trip.scheduled_driver_id == driver_id)
+        .order_by(Trip.id)
+        .with_for_update(key_share=True)
+    )
+    for trip in trips:
+        await release_trip(session, trip.id, "unassigned", "driver_deactivated", now)

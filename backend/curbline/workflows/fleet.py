@@ -4,24 +4,19 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, SQLColumnExpression, exists, select
+from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import get_row
 from curbline.core.pagination import Page, fetch_page
 from curbline.drivers.models import Driver, Vehicle
 from curbline.drivers.schemas import DriverSummary
-from curbline.locations.geometry import build_distance_m_expression
 from curbline.locations.models import TrackingState
 from curbline.locations.tracking import build_tracking_status_expression
-from curbline.trips.eligibility import build_suitable_vehicle_filter
-from curbline.trips.models import OPEN_STATUSES, Offer, Trip, build_status_filter
-from curbline.trips.offers import build_unexpired_filter
 from curbline.workflows.schemas import (
     DispatchDriverResponse,
     DriverQuery,
     LastLocationFix,
-    NearestDriverResponse,
 )
 from curbline.workflows.shift_reports import build_availability_expression
 
@@ -94,41 +89,3 @@ async def list_drivers(
     )
     items = await load_dispatch_drivers(session, [driver.id for driver in drivers], now)
     return Page(items=items, next_cursor=next_cursor)
-
-
-async def find_nearest_distances_m(
-    session: AsyncSession, trip: Trip, now: datetime, *, limit: int, excluded_driver_ids: Sequence[str] = ()
-) -> dict[str, int]:
-    """Return the straight-line distance to the pickup by driver id, nearest first.
-
-    Includes only the drivers who could be offered `trip` now.
-    """
-    distance_m = build_distance_m_expression(
-        TrackingState.last_fix_lat, TrackingState.last_fix_lng, trip.pickup_lat, trip.pickup_lng
-    ).label("distance_m")
-    has_open_offer = exists().where(
-        Offer.driver_id == Driver.id, build_status_filter(OPEN_STATUSES), build_unexpired_filter(now)
-    )
-    rows = await session.execute(
-        select(Driver.id, distance_m)
-        .select_from(FLEET_TABLES)
-        .where(
-            Driver.region_code == trip.region_code,
-            Driver.id.not_in(excluded_driver_ids),
-            TrackingState.last_fix_at.is_not(None),
-            build_tracking_status_expression(now) == "ok",
-            build_suitable_vehicle_filter(trip),
-            ~has_open_offer,
-        )
-        .order_by(distance_m, Driver.id)
-        .limit(limit)
-    )
-    return {row.id: round(row.distance_m) for row in rows}
-
-
-async def list_nearest_drivers(
-    session: AsyncSession, trip: Trip, now: datetime, *, limit: int
-) -> list[NearestDriverResponse]:
-    distances_m = await find_nearest_distances_m(session, trip, now, limit=limit)
-    drivers = await load_dispatch_drivers(session, list(distances_m), now)
-    return [NearestDriverResponse(**dict(driver), distance_m=distances_m[driver.id]) for driver in drivers]

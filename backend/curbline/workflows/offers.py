@@ -12,12 +12,12 @@ from curbline.trips.dispatch_schemas import OfferCreate
 from curbline.trips.eligibility import IneligibleDriverError, validate_driver_eligibility
 from curbline.trips.models import Offer, Trip
 from curbline.trips.offers import expire_if_overdue, find_current_offer, find_open_offer, is_offer_overdue
-from curbline.workflows.dispatch_trips import (
+from curbline.workflows.assignment import (
     lock_trip_drivers,
     publish_schedule_change,
     validate_trip_unassigned,
 )
-from curbline.workflows.fleet import find_nearest_distances_m
+from curbline.workflows.nearest_drivers import find_nearest_distances_m
 
 
 async def create_offer(session: AsyncSession, trip_id: str, request: OfferCreate, now: datetime) -> Offer:

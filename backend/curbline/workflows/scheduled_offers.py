@@ -2,21 +2,23 @@ from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, select
+from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.locations.models import TrackingState
 from curbline.locations.tracking import build_tracking_status_expression
 from curbline.trips.dispatch_schemas import OfferCreate
 from curbline.trips.eligibility import IneligibleDriverError
-from curbline.trips.models import OPEN_STATUSES, Offer, Trip, build_status_filter
-from curbline.trips.offers import build_unexpired_filter
-from curbline.trips.service import build_upcoming_filter
+from curbline.trips.models import Trip
+from curbline.trips.offers import build_open_offer_filter
+from curbline.trips.service import SCHEDULE_GRACE_PERIOD
 from curbline.workflows.offers import offer_to_driver
 
 
 def build_due_filter(now: datetime, lead_time: timedelta) -> ColumnElement[bool]:
-    return and_(build_upcoming_filter(now), Trip.scheduled_pickup_at <= now + lead_time)
+    return and_(
+        Trip.scheduled_pickup_at > now - SCHEDULE_GRACE_PERIOD, Trip.scheduled_pickup_at <= now + lead_time
+    )
 
 
 def build_due_driver_ids_statement(now: datetime, lead_time: timedelta) -> Select[str]:
@@ -24,18 +26,13 @@ def build_due_driver_ids_statement(now: datetime, lead_time: timedelta) -> Selec
 
     A trip is offered once, so the offer waits while the driver's phone is out of contact.
     """
-    has_open_offer = exists().where(
-        Offer.driver_id == TrackingState.driver_id,
-        build_status_filter(OPEN_STATUSES),
-        build_unexpired_filter(now),
-    )
     return (
         select(TrackingState.driver_id)
         .join(Trip, Trip.scheduled_driver_id == TrackingState.driver_id)
         .where(
             build_tracking_status_expression(now) != "stale",
             build_due_filter(now, lead_time),
-            ~has_open_offer,
+            ~build_open_offer_filter(TrackingState.driver_id, now),
         )
         .group_by(TrackingState.driver_id)
         .order_by(func.min(Trip.scheduled_pickup_at))

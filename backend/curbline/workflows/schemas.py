@@ -1,9 +1,10 @@
 from datetime import datetime
+from typing import Annotated
 
-from curbline.core.pagination import PageQuery
-from curbline.core.schemas import ApiModel
-from curbline.drivers.models import DriverStatus, RegionCode
-from curbline.drivers.schemas import DriverSummary, SeatCount, VehicleResponse
+from curbline.core.pagination import DEFAULT_PAGE_SIZE, PageQuery, PageSize
+from curbline.core.schemas import ApiModel, StrictModel, ToLowerCase
+from curbline.drivers.models import DriverStatus
+from curbline.drivers.schemas import DriverSummary, RegionCodeInput, SeatCount, VehicleResponse
 from curbline.locations.models import AppState, TrackingStatus
 from curbline.shifts.schemas import Availability, ShiftResponse
 from curbline.trips.schemas import TripDetails, TripResponse
@@ -20,12 +21,16 @@ class DriverState(ApiModel):
 
 
 class DriverQuery(PageQuery):
-    region_code: RegionCode | None = None
-    status: DriverStatus | None = None
-    availability: Availability | None = None
-    tracking_status: TrackingStatus | None = None
+    region_code: RegionCodeInput | None = None
+    status: Annotated[DriverStatus, ToLowerCase] | None = None
+    availability: Annotated[Availability, ToLowerCase] | None = None
+    tracking_status: Annotated[TrackingStatus, ToLowerCase] | None = None
     wheelchair: bool | None = None
     min_capacity: SeatCount | None = None
+
+
+class NearestDriverQuery(StrictModel):
+    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class LastLocationFix(ApiModel):

@@ -1,6 +1,6 @@
 from curbline.jobs.offers import announce_expired_offers
 from curbline.jobs.tracking import announce_tracking_changes
-from tests.support.actions import cancel_trip, post_json, record_event
+from tests.support.actions import cancel_trip, create_trip, deactivate_driver, post_json, record_event
 from tests.support.builders import build_decline, build_shift_end, create_id, format_time
 from tests.support.locations import send_heartbeat
 from tests.support.messages import send_driver_message
@@ -68,6 +68,19 @@ async def test_cancellation_without_driver_sends_trip_updated(dispatch_client, t
     [data] = await receive_webhooks("trip.updated")
 
     assert (data["tripId"], data["driverId"], data["status"]) == (trip["id"], None, "cancelled")
+
+
+async def test_deactivation_sends_trip_updated_for_scheduled_trip(dispatch_client, driver, receive_webhooks):
+    trip = await create_trip(dispatch_client, scheduledDriverId=driver.id)
+
+    await deactivate_driver(dispatch_client, driver)
+
+    [data] = await receive_webhooks("trip.updated")
+    assert (data["tripId"], data["status"], data["reason"]) == (
+        trip["id"],
+        "unassigned",
+        "driver_deactivated",
+    )
 
 
 async def test_driver_message_sends_message_created(active_trip, driver_socket, receive_webhooks):

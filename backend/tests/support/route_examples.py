@@ -101,6 +101,7 @@ DISPATCH_EXAMPLES = {
     "create_offer": Example(scenarios.add_trip, lambda _: {"id": create_id()}),
     "cancel_trip": Example(scenarios.add_active_trip, lambda _: {"reason": "Clinic closed"}),
     "unassign_trip": Example(scenarios.add_active_trip, lambda _: {"reason": "Nearer van"}),
+    "review_trip": Example(scenarios.add_active_trip),
     "create_message": Example(scenarios.add_active_trip, lambda _: build_dispatch_message()),
     "list_trip_messages": Example(scenarios.add_message),
     "create_delivery_receipt": Example(scenarios.add_message),

@@ -9,6 +9,7 @@ from tests.support.actions import (
     offer_trip,
     parse_error,
     patch_json,
+    post_json,
 )
 from tests.support.builders import (
     build_trip,
@@ -84,3 +85,29 @@ async def test_scheduling_for_unsuitable_vehicle_stores_nothing(dispatch_client,
 
     assert parse_error(response) == (409, "vehicle-unsuitable")
     assert (await get_json(dispatch_client, "/dispatch/trips"))["items"] == []
+
+
+@pytest.mark.parametrize("action", ["deactivate", "erase"])
+async def test_closing_account_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip, action):
+    await post_json(dispatch_client, f"/dispatch/drivers/{driver.id}/{action}")
+
+    assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None
+
+
+async def test_offered_trip_accepts_unchanged_scheduled_driver_id(dispatch_client, driver, scheduled_trip):
+    await offer_trip(dispatch_client, driver, scheduled_trip)
+    changes = {"scheduledDriverId": driver.id, "notes": "East door"}
+
+    trip = await patch_json(dispatch_client, f"/dispatch/trips/{scheduled_trip['id']}", changes)
+
+    assert trip["notes"] == "East door"
+
+
+async def test_clearing_scheduled_driver_of_offered_trip_returns_409(dispatch_client, driver, scheduled_trip):
+    await offer_trip(dispatch_client, driver, scheduled_trip)
+
+    response = await dispatch_client.patch(
+        f"/dispatch/trips/{scheduled_trip['id']}", json={"scheduledDriverId": None}
+    )
+
+    assert parse_error(response) == (409, "trip-already-assigned")

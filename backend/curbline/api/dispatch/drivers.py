@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Query
@@ -8,7 +9,7 @@ from curbline.api.errors import describe_errors
 from curbline.core.pagination import Page
 from curbline.core.schemas import Identifier
 from curbline.drivers.schemas import DriverCreate, DriverUpdate
-from curbline.workflows import accounts, erasure, fleet
+from curbline.workflows import accounts, dispatch_trips, erasure, fleet
 from curbline.workflows.schemas import DispatchDriverResponse, DriverQuery
 
 router = APIRouter(prefix="/drivers")
@@ -17,6 +18,12 @@ router = APIRouter(prefix="/drivers")
 async def release_connection(session: AsyncSession) -> None:
     """End the key check's transaction, so that requests waiting for a password hash cannot fill the pool."""
     await session.commit()
+
+
+async def commit_and_release_schedule(session: AsyncSession, driver_id: str, now: datetime) -> None:
+    """The commit releases the driver's lock, which must not precede a trip's. A retry repeats this step."""
+    await session.commit()
+    await dispatch_trips.release_scheduled_trips(session, driver_id, now)
 
 
 @router.post("", responses=describe_errors({409: "id-conflict, login-in-use"}))
@@ -52,6 +59,7 @@ async def update_driver(
 @router.post("/{driver_id}/deactivate")
 async def deactivate_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
     await accounts.deactivate_driver(session, driver_id, now)
+    await commit_and_release_schedule(session, driver_id, now)
     return await fleet.load_dispatch_driver(session, driver_id, now)
 
 
@@ -65,4 +73,5 @@ async def reactivate_driver(driver_id: Identifier, session: Session, now: Now) -
 async def erase_driver(driver_id: Identifier, session: Session, now: Now) -> DispatchDriverResponse:
     """Deactivate the account and erase its personal data permanently. Trip records remain."""
     await erasure.erase_driver(session, driver_id, now)
+    await commit_and_release_schedule(session, driver_id, now)
     return await fleet.load_dispatch_driver(session, driver_id, now)

@@ -4,8 +4,8 @@ from sqlalchemy import select
 from curbline.api.dependencies import Session
 from curbline.core.database import assign_columns, get_row
 from curbline.core.pagination import Page
-from curbline.drivers.models import Region, RegionCode
-from curbline.drivers.schemas import RegionResponse, RegionUpdate
+from curbline.drivers.models import Region
+from curbline.drivers.schemas import RegionCodeInput, RegionResponse, RegionUpdate
 
 router = APIRouter(prefix="/regions")
 
@@ -17,7 +17,7 @@ async def list_regions(session: Session) -> Page[RegionResponse]:
 
 
 @router.patch("/{region_code}")
-async def update_region(region_code: RegionCode, body: RegionUpdate, session: Session) -> RegionResponse:
+async def update_region(region_code: RegionCodeInput, body: RegionUpdate, session: Session) -> RegionResponse:
     region = await get_row(session, Region, region_code)
     assign_columns(region, body.model_dump())
     return RegionResponse.model_validate(region)

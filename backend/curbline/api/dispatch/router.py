@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Depends
 
-from curbline.api.dependencies import authenticate_dispatch
+from curbline.api.dependencies import authenticate_dispatch, validate_unique_query_parameters
 from curbline.api.dispatch import (
     drivers,
     locations,
@@ -18,7 +18,7 @@ from curbline.api.errors import describe_errors
 router = APIRouter(
     prefix="/dispatch",
     tags=["Dispatch"],
-    dependencies=[Depends(authenticate_dispatch)],
+    dependencies=[Depends(authenticate_dispatch), Depends(validate_unique_query_parameters)],
     responses=describe_errors({401: "invalid-api-key"}),
 )
 

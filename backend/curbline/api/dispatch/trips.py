@@ -5,8 +5,9 @@ from fastapi import APIRouter, Query
 from curbline.api.dependencies import Now, Session
 from curbline.api.errors import describe_errors
 from curbline.core.database import get_row
-from curbline.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page, fetch_page
+from curbline.core.pagination import Page, fetch_page
 from curbline.core.schemas import Identifier
+from curbline.trips.billing import clear_review_flags
 from curbline.trips.dispatch_schemas import (
     DispatchTripResponse,
     OfferCreate,
@@ -19,8 +20,8 @@ from curbline.trips.dispatch_schemas import (
 from curbline.trips.models import Trip
 from curbline.trips.responses import build_offer_response
 from curbline.trips.service import build_trip_list_statement
-from curbline.workflows import dispatch_trips, fleet, offers
-from curbline.workflows.schemas import NearestDriverResponse
+from curbline.workflows import dispatch_trips, nearest_drivers, offers
+from curbline.workflows.schemas import NearestDriverQuery, NearestDriverResponse
 from curbline.workflows.trip_reports import load_dispatch_trip, load_dispatch_trips
 
 ELIGIBILITY_CODES = "driver-unavailable, region-mismatch, vehicle-unsuitable"
@@ -62,14 +63,12 @@ async def update_trip(
 
 @router.get("/{trip_id}/nearest-drivers")
 async def list_nearest_drivers(
-    trip_id: Identifier,
-    session: Session,
-    now: Now,
-    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+    trip_id: Identifier, query: Annotated[NearestDriverQuery, Query()], session: Session, now: Now
 ) -> Page[NearestDriverResponse]:
     """Has one page, because the order changes as vehicles move."""
     trip = await get_row(session, Trip, trip_id)
-    return Page(items=await fleet.list_nearest_drivers(session, trip, now, limit=limit), next_cursor=None)
+    drivers = await nearest_drivers.list_nearest_drivers(session, trip, now, limit=query.limit)
+    return Page(items=drivers, next_cursor=None)
 
 
 @router.post(
@@ -94,3 +93,9 @@ async def unassign_trip(
 ) -> DispatchTripResponse:
     trip = await dispatch_trips.release_trip(session, trip_id, "unassigned", body.reason, now)
     return await load_dispatch_trip(session, trip, now)
+
+
+@router.post("/{trip_id}/review")
+async def review_trip(trip_id: Identifier, session: Session, now: Now) -> DispatchTripResponse:
+    """Clear `needsReview`. An event that arrives later can set it again."""
+    return await load_dispatch_trip(session, await clear_review_flags(session, trip_id), now)

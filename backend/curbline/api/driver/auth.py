@@ -1,8 +1,6 @@
-from typing import Annotated
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Depends, Request
-
-from curbline.api.dependencies import BearerCredentials, Context, Now, Session, get_bearer_token
+from curbline.api.dependencies import BearerCredentials, ClientIp, Context, Now, Session, get_bearer_token
 from curbline.api.errors import describe_errors
 from curbline.auth.hashing import verify_password
 from curbline.auth.rate_limit import enforce_sign_in_limit, record_sign_in_failure
@@ -15,13 +13,6 @@ from curbline.drivers.service import find_driver_by_login, lock_active_driver
 from curbline.workflows.auth_sessions import end_auth_session, refresh_auth_session
 
 router = APIRouter(prefix="/auth")
-
-
-async def get_client_ip(request: Request) -> str:
-    return request.client.host if request.client else ""
-
-
-ClientIp = Annotated[str, Depends(get_client_ip)]
 
 
 @router.post("/login", responses=describe_errors({401: "invalid-credentials", 429: "too-many-attempts"}))

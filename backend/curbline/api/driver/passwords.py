@@ -7,8 +7,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter
 
-from curbline.api.dependencies import Context, DriverId, Now, Session
-from curbline.api.driver.auth import ClientIp
+from curbline.api.dependencies import ClientIp, Context, DriverId, Now, Session
 from curbline.api.errors import describe_errors
 from curbline.auth.hashing import hash_password, verify_password
 from curbline.auth.passwords import authenticate_password_code, mail_password_code, set_password_hash

@@ -8,11 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.core.database import SessionFactory
 from curbline.core.pagination import PageQuery, fetch_page
 from curbline.drivers.models import Driver, Region, RegionCode
+from curbline.trips.billing import find_billable_offer
 from curbline.trips.dispatch_schemas import TripLogQuery
 from curbline.trips.log.rows import COLUMNS, build_booking_cells, build_outcome_cells, build_work_cells
 from curbline.trips.log.spreadsheet import BYTE_ORDER_MARK, format_csv
 from curbline.trips.models import Trip
-from curbline.trips.offers import find_billable_offer, load_offers_by_trip_id
+from curbline.trips.offers import load_offers_by_trip_id
 from curbline.trips.responses import get_trip_status
 from curbline.trips.rules import FINISHED_STATUSES
 from curbline.trips.signatures import list_signed_offer_ids
