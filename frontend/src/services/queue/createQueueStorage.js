@@ -1,4 +1,4 @@
-import { ServiceError } from '../core/errors.js';
+import { logUnexpectedError, ServiceError } from '../core/errors.js';
 import { createStore } from '../core/store.js';
 import { getQueueKeyPrefix } from '../storage/storageKeys.js';
 import { buildItemKey, buildLoadedItem, buildUnloadedItem, parseItemKey } from './queueItems.js';
@@ -51,7 +51,13 @@ export function createQueueStorage({ name, storage }) {
     }
     const key = buildItemKey(keyPrefix, nextSequenceNumber, type);
     const value = { payload, at, errorCode: null };
-    await storage.writeValue(key, value);
+    try {
+      await storage.writeValue(key, value);
+    } catch (error) {
+      // AsyncStorage on iOS keeps the value of a failed write in memory, and stores it with the next write.
+      await storage.removeValue(key).catch(logUnexpectedError);
+      throw error;
+    }
     nextSequenceNumber += 1;
     items.setSnapshot([...items.getSnapshot(), buildLoadedItem(key, value)]);
   }

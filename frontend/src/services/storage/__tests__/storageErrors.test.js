@@ -39,6 +39,20 @@ test('the storage error clears when a fix is stored', async () => {
   expect(harness.getSyncStatus().hasStorageError).toBe(false);
 });
 
+test('a cancellation that was reported as not saved is not sent after a restart', async () => {
+  const harness = await startOnTrip();
+  const { storage } = harness.device;
+  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
+    storage.entries.set(key, value);
+    throw new Error('Failed to write manifest file.');
+  });
+  await expect(harness.recordEvent('cancelled', { reason: 'other' })).rejects.toThrow();
+
+  await harness.startApp();
+
+  expect(harness.server.account.trips[0].status).toBe('en_route_pickup');
+});
+
 test.each(['getItem', 'getAllKeys', 'multiGet'])(
   'an error in %s at start-up loses no queued item',
   async (methodName) => {
