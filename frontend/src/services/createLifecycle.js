@@ -1,8 +1,10 @@
-import { shareConcurrentCalls } from './core/concurrency.js';
+import { shareConcurrentCalls, waitWithTimeout } from './core/concurrency.js';
 import { logUnexpectedError } from './core/errors.js';
 import { createDerivedStore } from './core/store.js';
 
 const SYNC_INTERVAL_MS = 1_000;
+// Long enough for overdue timers, such as the socket's ping timeout, which Android fires during a delivery.
+const DELIVERY_SYNC_TIMEOUT_MS = 250;
 
 /** Loads the stored state and routes device and socket events to the services. */
 export function createLifecycle({
@@ -26,6 +28,7 @@ export function createLifecycle({
   const serverShiftId = createDerivedStore([serverState.document], ({ shift }) => shift?.id);
   const unrecordedSamples = [];
   let isLoaded = false;
+  let hasLeftForeground = false;
   let cleanupFunctions = null;
 
   /** Waits for neither a request nor the location task. After a storage read error, the next call starts over. */
@@ -42,7 +45,7 @@ export function createLifecycle({
     isLoaded = true;
     if (auth.isSignedIn()) serverState.requestRefresh();
     notifier.watchState();
-    tracking.resumeTracking();
+    tracking.reconcileTracking();
   });
 
   /** Returns an event handler that runs after the stored state is loaded, and never rejects. */
@@ -56,12 +59,14 @@ export function createLifecycle({
   const sendPresence = () => realtime.emitIfConnected('presence', { appState: device.appState.getState() });
 
   async function handleAppStateChange(appState) {
+    hasLeftForeground = appState === 'background';
+    notifier.setAppState(appState);
     sendPresence();
-    if (appState !== 'active') return;
+    if (hasLeftForeground) return;
     // Home can stay mounted for days, so no mount refetches the vehicle or the dispatch phone number.
     if (auth.isSignedIn()) account.refreshDriverIfStale();
     await permissions.refreshPermissions();
-    await Promise.all([tracking.resumeTracking(), syncCycle.syncNow()]);
+    await Promise.all([tracking.reconcileTracking(), syncCycle.syncNow()]);
   }
 
   function handleNetworkChange(isConnected) {
@@ -84,12 +89,20 @@ export function createLifecycle({
     syncCycle.syncNow();
   }
 
-  /** The upload is awaited because Android destroys a runtime without a screen soon after this returns. */
+  /**
+   * Android 16 limits the total run time of background deliveries, so they do not wait for a slow request.
+   * A runtime that was never in the foreground does wait, because it is destroyed soon after the delivery.
+   */
+  function syncAfterDelivery() {
+    const cycle = syncCycle.runSyncCycle();
+    return hasLeftForeground ? waitWithTimeout(cycle, DELIVERY_SYNC_TIMEOUT_MS) : cycle;
+  }
+
   const recordDelivery = createHandler(async (samples) => {
     // The task reports an error, such as a revoked permission, as a delivery without samples.
     if (samples.length === 0) await permissions.refreshPermissions();
     await tracking.recordSamples(unrecordedSamples.splice(0));
-    await syncCycle.runSyncCycle();
+    await syncAfterDelivery();
   });
 
   /** When the stored state cannot be read, `samples` wait for the next delivery. */
@@ -128,6 +141,8 @@ export function createLifecycle({
   }
 
   realtime.setListener('connect', handleSocketConnect);
+  // With location switched off, the server's ping is all that runs code on Android in the background.
+  realtime.setListener('ping', syncCycle.runSyncCycle);
   realtime.setListener('trip:offer', serverState.requestRefresh);
   realtime.setListener('trip:update', serverState.requestRefresh);
   realtime.setListener('message:new', messages.receiveMessage);

@@ -64,3 +64,30 @@ test('samples are recorded while resuming the location task hangs', async () => 
 
   expect(harness.server.account.fixes).toHaveLength(1);
 });
+
+describe('a background delivery whose upload hangs', () => {
+  /** Returns a mock that is called when the handler returns. Android runs timers until then. */
+  async function deliverSample(harness) {
+    const handleReturn = jest.fn();
+    harness.server.holdNextResponse('POST /locations');
+    harness.device.location.emitSample().then(handleReturn);
+    await waitForIdle();
+    await harness.runAction(() => jest.advanceTimersByTime(250));
+    return handleReturn;
+  }
+
+  test('returns within 250 ms in a runtime that has shown a screen', async () => {
+    const harness = await startOnShift();
+    await harness.setAppState('background');
+
+    expect(await deliverSample(harness)).toHaveBeenCalled();
+  });
+
+  test('waits for the response in a runtime that started in the background', async () => {
+    const harness = await startOnShift();
+    await harness.setAppState('background');
+    await harness.startApp();
+
+    expect(await deliverSample(harness)).not.toHaveBeenCalled();
+  });
+});

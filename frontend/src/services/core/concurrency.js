@@ -21,3 +21,12 @@ export function shareConcurrentCalls(task) {
     return currentRun;
   };
 }
+
+/** Settles as `promise` does, or resolves after `timeoutMs` and leaves it running. */
+export function waitWithTimeout(promise, timeoutMs) {
+  let timerId;
+  const timeout = new Promise((resolve) => {
+    timerId = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timerId));
+}

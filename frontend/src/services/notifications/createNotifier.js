@@ -1,6 +1,6 @@
 import { createSerialExecutor } from '../core/concurrency.js';
 import { logUnexpectedError } from '../core/errors.js';
-import { createDerivedStore } from '../core/store.js';
+import { createDerivedStore, createStore } from '../core/store.js';
 import {
   buildMessageNotification,
   buildOfferNotification,
@@ -36,11 +36,15 @@ export function createNotifier({
     [trackingStatus],
     ({ isTracking, isLocationOff }) => isTracking && !isLocationOff,
   );
-  const backlog = createDerivedStore([driverState, syncStatus], ({ shift }, { isOffline, waitingCount }) => ({
-    isEmpty: waitingCount === 0,
-    // Off shift no background task runs, so only opening the app sends the rest.
-    isStalled: shift === null && isOffline,
-  }));
+  const lastAppState = createStore(appState.getState());
+  const backlog = createDerivedStore(
+    [driverState, syncStatus, lastAppState],
+    ({ shift }, { isOffline, waitingCount }, state) => ({
+      isEmpty: waitingCount === 0,
+      // Off shift no background task runs, so only opening the app sends the rest.
+      isStalled: shift === null && (isOffline || state === 'background'),
+    }),
+  );
 
   /** Native calls can finish out of order, and a cancellation must not overtake the post before it. */
   const runInOrder = (operation) => runSerially(operation).catch(logUnexpectedError);
@@ -112,5 +116,9 @@ export function createNotifier({
     updateShiftReminder();
   }
 
-  return { watchState, announceMessage: (message) => showIfInBackground(buildMessageNotification(message)) };
+  return {
+    watchState,
+    setAppState: lastAppState.setSnapshot,
+    announceMessage: (message) => showIfInBackground(buildMessageNotification(message)),
+  };
 }

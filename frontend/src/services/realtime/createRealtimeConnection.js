@@ -55,7 +55,8 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
     socket.on('connect_error', (error) => handleConnectError(error, token).catch(logUnexpectedError));
     socket.on('disconnect', scheduleReconnect);
     for (const event of listenersByEvent.keys()) {
-      socket.on(event, (payload) => notifyListener(event, payload).catch(logUnexpectedError));
+      const emitter = event === 'ping' ? socket.io : socket;
+      emitter.on(event, (payload) => notifyListener(event, payload).catch(logUnexpectedError));
     }
   });
 

@@ -7,8 +7,8 @@ const MAX_ROUND_TRIP_MS = 4_000;
 const MIN_OFFSET_CHANGE_MS = MAX_ROUND_TRIP_MS / 2;
 // On shift, each location delivery reads the clock.
 const MAX_READ_INTERVAL_MS = 15_000;
-// An ordinary pause between two reads could equal a smaller offset.
-const MIN_DETECTABLE_CORRECTION_MS = 2 * 60_000;
+// An ordinary delay could equal a smaller offset.
+const MIN_DETECTABLE_OFFSET_MS = 2 * 60_000;
 
 /** The phone's clock, corrected by its last known offset from the server's. */
 export function createClock({ deviceClock, storage }) {
@@ -20,22 +20,35 @@ export function createClock({ deviceClock, storage }) {
     storage.writeValue(STORAGE_KEYS.clockOffsetMs, offsetMs).catch(logUnexpectedError);
   }
 
-  /** Any other step forward looks like time spent asleep, and only the next response corrects it. */
-  function isSlowClockCorrected(elapsedMs) {
-    return offsetMs >= MIN_DETECTABLE_CORRECTION_MS && Math.abs(elapsedMs - offsetMs) <= MAX_READ_INTERVAL_MS;
+  function matchesOffset(differenceMs) {
+    return (
+      Math.abs(offsetMs) >= MIN_DETECTABLE_OFFSET_MS &&
+      Math.abs(differenceMs - offsetMs) <= MAX_READ_INTERVAL_MS
+    );
   }
 
-  /** Also adjusts the offset when the phone's clock was set, since no response may arrive for hours. */
+  /**
+   * Also adjusts the offset when the phone's clock was set back or corrected, since no response may arrive
+   * for hours. Any other step forward looks like a suspended process, and only a response corrects it.
+   */
   function getDeviceNowMs() {
     const deviceNowMs = deviceClock.getNowMs();
     const elapsedMs = deviceNowMs - lastDeviceNowMs;
     lastDeviceNowMs = deviceNowMs;
     if (elapsedMs < -MAX_IGNORED_OFFSET_MS) setOffsetMs(offsetMs - elapsedMs);
-    else if (isSlowClockCorrected(elapsedMs)) setOffsetMs(0);
+    else if (matchesOffset(elapsedMs)) setOffsetMs(0);
     return deviceNowMs;
   }
 
   const getNowMs = () => getDeviceNowMs() + offsetMs;
+
+  /**
+   * Returns the correction for the location samples of one delivery. Their time comes from the phone's
+   * clock or from the satellites, whose time is already correct.
+   */
+  function getSampleOffsetMs(newestTimestampMs) {
+    return matchesOffset(newestTimestampMs - getDeviceNowMs()) ? 0 : offsetMs;
+  }
 
   function recordServerTime(serverTime, requestedAtDeviceMs) {
     const roundTripMs = getDeviceNowMs() - requestedAtDeviceMs;
@@ -49,8 +62,7 @@ export function createClock({ deviceClock, storage }) {
     getNowMs,
     getTimestamp: () => new Date(getNowMs()).toISOString(),
     getDeviceNowMs,
-    /** The offset as of the last read of the clock. */
-    getOffsetMs: () => offsetMs,
+    getSampleOffsetMs,
     recordServerTime,
     async load() {
       offsetMs = (await storage.readValue(STORAGE_KEYS.clockOffsetMs)) ?? 0;

@@ -46,10 +46,9 @@ export function createFixRecorder({ storage, clock, writeQueue, driverState, cre
       latestPosition.setSnapshot(position);
   }
 
-  async function recordSample(sample, shift) {
-    const nowMs = clock.getNowMs();
-    const position = { ...normalizeSample(sample, clock.getOffsetMs()), shiftId: shift.id };
-    if (!isPositionPlausible(position, Date.parse(shift.startedAt), nowMs)) return;
+  async function recordSample(sample, shift, clockOffsetMs) {
+    const position = { ...normalizeSample(sample, clockOffsetMs), shiftId: shift.id };
+    if (!isPositionPlausible(position, Date.parse(shift.startedAt), clock.getNowMs())) return;
     // Deliveries are deferred, so a sample can predate the acceptance or the end of a trip.
     const trip = getRecentTrips(driverState.getSnapshot()).find((recentTrip) =>
       wasTripActiveAt(recentTrip, position.atMs),

@@ -38,7 +38,7 @@ export function createLocationUpdates({ device, clock, permissions, trackedShift
     await (isRunning ? notifications.showShiftNotification() : notifications.hideShiftNotification());
   }
 
-  function reconcileTracking(shouldRestart = () => false) {
+  function reconcileTracking(shouldRestart = needsForegroundRestart) {
     return runSerially(() => applyTrackingCondition(shouldRestart)).catch(logUnexpectedError);
   }
 
@@ -58,10 +58,5 @@ export function createLocationUpdates({ device, clock, permissions, trackedShift
     if (trackedShiftId.getSnapshot() !== null) reconcileTracking(() => true);
   });
 
-  return {
-    status,
-    isAvailable,
-    reconcileTracking: () => reconcileTracking(),
-    resumeTracking: () => reconcileTracking(needsForegroundRestart),
-  };
+  return { status, isAvailable, reconcileTracking };
 }

@@ -66,9 +66,13 @@ export function createTrackingService({ device, storage, clock, driverState, per
   async function recordSamples(samples) {
     // The system restores the task after a reboot or an update, whether or not a shift is open.
     if (trackedShiftId.getSnapshot() === null) await updates.reconcileTracking();
-    for (const sample of [...samples].sort((first, second) => first.timestampMs - second.timestampMs)) {
+    if (samples.length === 0) return;
+    const sortedSamples = [...samples].sort((first, second) => first.timestampMs - second.timestampMs);
+    const clockOffsetMs = clock.getSampleOffsetMs(sortedSamples.at(-1).timestampMs);
+    for (const sample of sortedSamples) {
       if (trackedShiftId.getSnapshot() === null) return;
-      await fixRecorder.recordSample(sample, driverState.getSnapshot().shift).catch(logUnexpectedError);
+      const { shift } = driverState.getSnapshot();
+      await fixRecorder.recordSample(sample, shift, clockOffsetMs).catch(logUnexpectedError);
     }
   }
 
@@ -79,7 +83,7 @@ export function createTrackingService({ device, storage, clock, driverState, per
 
   trackedShiftId.subscribe(() => {
     if (trackedShiftId.getSnapshot() === null) stopTracking();
-    else updates.resumeTracking();
+    else updates.reconcileTracking();
   });
 
   return {
@@ -89,7 +93,6 @@ export function createTrackingService({ device, storage, clock, driverState, per
     setTrackingShiftId: (shiftId) => storedShiftId.updateValue(() => shiftId),
     stopTrackingBefore,
     reconcileTracking: updates.reconcileTracking,
-    resumeTracking: updates.resumeTracking,
     // Deliveries can overlap, and each sample is compared with the fix before it.
     recordSamples: (samples) => runSerially(() => recordSamples(samples)),
     dismissResumeNotice: () => flags.mergeSnapshot({ wasResumed: false }),

@@ -11,7 +11,7 @@ const NOTIFICATION_METHODS = [
   'scheduleNotification',
   'cancelNotification',
 ];
-const CLOSED_SOCKET = { on() {}, off() {}, disconnect() {} };
+const CLOSED_SOCKET = { io: { on() {} }, on() {}, off() {}, disconnect() {} };
 
 const waitForever = () => new Promise(() => {});
 

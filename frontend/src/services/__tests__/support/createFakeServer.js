@@ -64,6 +64,7 @@ export function createFakeServer({ getNowMs = () => Date.now(), driver = buildDr
     offerTrip,
     updateTrip,
     sendMessage,
+    sendPing: () => sockets.emitEvent(account, 'manager:ping'),
     /** `status` is 'cancelled', 'unassigned', or 'expired' to withdraw an offer. */
     endTrip: (status, cancelReason = null) =>
       updateTrip({ status, cancelReason, endedBy: 'dispatch', endedAt: getTimestamp() }),

@@ -19,9 +19,12 @@ export function createFakeSockets({ authenticateToken, isReachable }) {
     const notifyListeners = (event, payload) =>
       listeners.filter((entry) => entry.event === event).forEach(({ listener }) => listener(payload));
 
+    const addListener = (event, listener) => listeners.push({ event, listener });
+
     const socket = {
       connected: false,
-      on: (event, listener) => listeners.push({ event, listener }),
+      io: { on: (event, listener) => addListener(`manager:${event}`, listener) },
+      on: addListener,
       off() {
         listeners = [];
       },

@@ -11,11 +11,18 @@ function endShiftAsDispatch({ server, getState }) {
   server.account.endShift({ id: 'end-1', endedAt: formatTimestamp(START_TIME_MS) }, getState().shift.id);
 }
 
+/** No timer fires on Android in the background, so only the socket and the location task run any code. */
+async function advanceBackgroundTime(harness) {
+  harness.advanceClock(HEARTBEAT_INTERVAL_MS);
+  await harness.runAction(harness.server.sendPing);
+  await harness.emitSample();
+}
+
 async function startInterruptedInBackground(interruptTracking) {
   const harness = await startOnShift();
   await harness.setAppState('background');
   interruptTracking(harness);
-  await harness.advanceTime(HEARTBEAT_INTERVAL_MS);
+  await advanceBackgroundTime(harness);
   return harness;
 }
 
@@ -30,11 +37,17 @@ test.each([
   expect(getShownIds(harness)).toContain('location-off');
 });
 
+test('location services that are disabled in the background are reported as degraded', async () => {
+  const { server } = await startInterruptedInBackground(disableLocationServices);
+
+  expect(server.account.heartbeats.at(-1).status).toBe('degraded');
+});
+
 test('the notification clears when location is shared again', async () => {
   const harness = await startInterruptedInBackground(disableLocationServices);
   harness.device.permissions.setState({ areServicesEnabled: true });
 
-  await harness.advanceTime(HEARTBEAT_INTERVAL_MS);
+  await advanceBackgroundTime(harness);
 
   expect(getShownIds(harness)).not.toContain('location-off');
 });

@@ -66,6 +66,16 @@ test('going offline without a network notifies about unsent updates', async () =
   expect(getShownTypes(harness)).toEqual(['unsent-updates']);
 });
 
+test('leaving the app before the shift end is confirmed notifies about unsent updates', async () => {
+  const harness = await startOnShift();
+  harness.server.holdNextResponse('POST /shifts/{id}/end');
+  await harness.goOffline();
+
+  await harness.setAppState('background');
+
+  expect(getShownTypes(harness)).toEqual(['unsent-updates']);
+});
+
 test('the unsent updates notification clears when the queue is empty', async () => {
   const harness = await startOnShift();
   await harness.setNetworkConnected(false);

@@ -49,6 +49,28 @@ test('a fix from a slow phone has the corrected time', async () => {
   expect(harness.server.account.fixes).toMatchObject([{ at: formatTimestamp(START_TIME_MS) }]);
 });
 
+test.each([-600_000, 600_000])(
+  'a sample dated by the satellites keeps its time on a phone that is off by %i ms',
+  async (offsetMs) => {
+    const harness = await startWithPhoneClockOffset(offsetMs);
+    harness.advanceClock(2_000);
+
+    await harness.emitSample({ timestampMs: START_TIME_MS });
+
+    expect(harness.server.account.fixes).toMatchObject([{ at: formatTimestamp(START_TIME_MS) }]);
+  },
+);
+
+test('a sample that is delivered 30 s late on a phone that is 30 s fast has the corrected time', async () => {
+  const harness = await startWithPhoneClockOffset(30_000);
+  const timestampMs = harness.device.clock.getNowMs();
+  harness.advanceClock(30_000);
+
+  await harness.emitSample({ timestampMs });
+
+  expect(harness.server.account.fixes).toMatchObject([{ at: formatTimestamp(START_TIME_MS) }]);
+});
+
 test('the offer countdown starts at 60 s on a slow phone', async () => {
   const harness = await startWithPhoneClockOffset(-30_000);
 

@@ -103,6 +103,14 @@ test.each([
   expect(harness.server.account.shifts).toHaveLength(1);
 });
 
+test('a task that delivers nothing while the app stays in the foreground is started again', async () => {
+  const harness = await startOnShift();
+
+  await harness.advanceTime(180_000);
+
+  expect(harness.device.location.getStartCount()).toBe(2);
+});
+
 test('a dismissed notification returns at the next heartbeat, also without a network', async () => {
   const harness = await startSignedIn();
   await harness.setNetworkConnected(false);
