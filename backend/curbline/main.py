@@ -13,6 +13,7 @@ from curbline.api.dispatch.router import router as dispatch_router
 from curbline.api.driver.router import router as driver_router
 from curbline.api.errors import describe_errors, register_error_handlers
 from curbline.api.middleware.body_limit import BodyLimitMiddleware
+from curbline.api.middleware.cache_control import CacheControlMiddleware
 from curbline.api.middleware.failures import FailureMiddleware
 from curbline.api.middleware.https import HttpsOnlyMiddleware
 from curbline.api.middleware.request_log import RequestLogMiddleware
@@ -47,6 +48,7 @@ def add_middleware(app: FastAPI, settings: ApiSettings, allowed_origins: Sequenc
     app.add_middleware(GZipMiddleware, minimum_size=GZIP_MIN_BYTES, compresslevel=GZIP_LEVEL)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(FailureMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(
         CORSMiddleware, allow_origins=allowed_origins, allow_methods=["*"], allow_headers=["*"]
     )

@@ -23,5 +23,5 @@ async def get_signature(
     return FileResponse(
         get_image_path(context.settings.upload_directory, signature.image_digest),
         media_type="image/png",
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )

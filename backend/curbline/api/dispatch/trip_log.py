@@ -28,5 +28,5 @@ async def export_trip_log(query: Annotated[TripLogQuery, Query()], context: Cont
     return StreamingResponse(
         stream_trip_log(context.session_factory, query),
         media_type="text/csv",
-        headers={"Content-Disposition": f'attachment; filename="{file_name}"', "Cache-Control": "no-store"},
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
     )
