@@ -1,4 +1,7 @@
+import ssl
+
 import pytest
+import trustme
 from pydantic import SecretStr
 
 from curbline.jobs.mail import build_connection_config, deliver_mail
@@ -82,10 +85,38 @@ async def test_configured_credentials_are_sent(pending_code_mail, job_context, m
     assert mail_receiver.logins == [("curbline", "smtp password")]
 
 
-async def test_remote_server_without_tls_gets_no_mail(
-    pending_code_mail, receive_mails, session_factory, monkeypatch
-):
+@pytest.fixture
+def remote_mail_server(monkeypatch):
     monkeypatch.setattr("curbline.jobs.mail.LOOPBACK_HOSTS", set())
+
+
+@pytest.fixture
+def ca_certificate_path(remote_mail_server, mail_receiver):
+    """Makes the receiver require STARTTLS, with a certificate from a new authority."""
+    authority = trustme.CA()
+    mail_receiver.tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    authority.issue_cert("127.0.0.1").configure_cert(mail_receiver.tls_context)
+    with authority.cert_pem.tempfile() as path:
+        yield path
+
+
+async def test_mail_is_sent_over_starttls(ca_certificate_path, pending_code_mail, receive_mails, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", ca_certificate_path)
+
+    assert len(await receive_mails()) == 1
+
+
+async def test_server_with_untrusted_certificate_gets_no_mail(
+    ca_certificate_path, pending_code_mail, receive_mails, session_factory
+):
+    assert await receive_mails() == []
+    [item] = await list_rows(session_factory, OutboxItem)
+    assert "CERTIFICATE_VERIFY_FAILED" in item.last_error
+
+
+async def test_remote_server_without_tls_gets_no_mail(
+    remote_mail_server, pending_code_mail, receive_mails, session_factory
+):
 
     assert await receive_mails() == []
     [item] = await list_rows(session_factory, OutboxItem)

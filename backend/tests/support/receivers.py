@@ -77,6 +77,7 @@ class MailReceiver:
         self.mails = []
         self.logins = []
         self.is_refusing = False
+        self.tls_context = None
 
     def record_login(self, _server, _session, _envelope, _mechanism, credentials):
         self.logins.append((credentials.login.decode(), credentials.password.decode()))
@@ -96,7 +97,12 @@ async def serve_mail_receiver():
 
     def create_protocol():
         return SMTP(
-            receiver, hostname="localhost", authenticator=receiver.record_login, auth_require_tls=False
+            receiver,
+            hostname="localhost",
+            authenticator=receiver.record_login,
+            auth_require_tls=False,
+            tls_context=receiver.tls_context,
+            require_starttls=receiver.tls_context is not None,
         )
 
     async with await asyncio.get_running_loop().create_server(create_protocol, "127.0.0.1", 0) as server:
