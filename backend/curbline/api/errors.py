@@ -5,6 +5,7 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from curbline.core.errors import ApiError, InvalidFieldError
@@ -30,6 +31,16 @@ def build_error_response(
     return JSONResponse({"code": code, "message": message}, status_code, headers)
 
 
+def build_field_error(details: ErrorDetails) -> FieldError:
+    location = details["loc"]
+    if details["type"] == "json_invalid":
+        return FieldError(field="body", message=f"Invalid JSON at character {location[1]}")
+    # FastAPI passes on the raw bytes of a body that is not declared as JSON.
+    if location == ("body",) and isinstance(details["input"], bytes):
+        return FieldError(field="body", message="Expected the header Content-Type: application/json")
+    return FieldError(field=".".join(map(str, location[1:] or location)), message=details["msg"])
+
+
 def build_validation_response(fields: list[FieldError]) -> JSONResponse:
     message = "; ".join(f"{item.field}: {item.message}" for item in fields)
     return JSONResponse(
@@ -50,10 +61,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(_request: Request, error: RequestValidationError) -> JSONResponse:
         return build_validation_response(
-            [
-                FieldError(field=".".join(map(str, item["loc"][1:] or item["loc"])), message=item["msg"])
-                for item in error.errors()[:MAX_REPORTED_FIELD_COUNT]
-            ]
+            [build_field_error(details) for details in error.errors()[:MAX_REPORTED_FIELD_COUNT]]
         )
 
     @app.exception_handler(HTTPException)

@@ -20,7 +20,7 @@ from curbline.outbox.service import enqueue_mail
 
 
 async def set_password_hash(session: AsyncSession, driver: Driver, password_hash: str) -> None:
-    """Also lifts a sign-in limit, so that the new password works at once. Requires the driver's row lock."""
+    """Also clears failed sign-ins, so that the password works at once. Requires the driver's row lock."""
     driver.password_hash = password_hash
     await revoke_password_codes(session, driver.id)
     await delete_sign_in_failures(session, driver)

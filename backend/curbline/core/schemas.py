@@ -9,12 +9,13 @@ from pydantic import (
     BeforeValidator,
     ConfigDict,
     Field,
+    GetPydanticSchema,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core.core_schema import custom_error_schema
 
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
-# An unescaped "+" in a query string is decoded as a space.
 UNSIGNED_OFFSET_PATTERN = re.compile(r"(?P<time>:[\d.]+) (?P<offset>\d\d:\d\d)$")
 
 
@@ -24,9 +25,31 @@ def normalize_timestamp(value: object) -> object:
         return value
     if not isinstance(value, str) or not ISO_DATE_PATTERN.match(value.strip()):
         raise ValueError("Expected ISO 8601 with an offset, such as 2030-01-15T09:30:00-06:00")
-    return UNSIGNED_OFFSET_PATTERN.sub(r"\g<time>+\g<offset>", value.strip())
+    return value.strip()
 
 
+def restore_offset_sign(query_value: str) -> str:
+    """An unescaped "+" in a query string is decoded as a space."""
+    return UNSIGNED_OFFSET_PATTERN.sub(r"\g<time>+\g<offset>", query_value.strip())
+
+
+def refuse_boolean(value: object) -> object:
+    """Pydantic would read false as 0 and true as 1."""
+    if isinstance(value, bool):
+        raise ValueError("Expected a number, received a boolean")
+    return value
+
+
+def replace_error_message(message: str) -> GetPydanticSchema:
+    """Return an annotation for a type with a pattern, whose default error only quotes the pattern."""
+    return GetPydanticSchema(
+        lambda source_type, handler: custom_error_schema(
+            handler(source_type), "invalid_format", custom_error_message=message
+        )
+    )
+
+
+NotBoolean = BeforeValidator(refuse_boolean)
 # For Literal types, to which StringConstraints does not apply.
 ToLowerCase = BeforeValidator(lambda value: value.strip().lower() if isinstance(value, str) else value)
 ToUpperCase = BeforeValidator(lambda value: value.strip().upper() if isinstance(value, str) else value)
@@ -40,6 +63,7 @@ Description = Annotated[Text, StringConstraints(min_length=1, max_length=500)]
 Identifier = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=64, pattern=r"^\.*[^./\x00-\x1f][^/\x00-\x1f]*$"),
+    replace_error_message("Expected a string of 1 to 64 characters that is one URL path segment"),
 ]
 
 Timestamp = Annotated[
@@ -48,8 +72,9 @@ Timestamp = Annotated[
     BeforeValidator(normalize_timestamp),
     AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
 ]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+QueryTimestamp = Annotated[Timestamp, BeforeValidator(restore_offset_sign)]
+Latitude = Annotated[float, Field(ge=-90, le=90), NotBoolean]
+Longitude = Annotated[float, Field(ge=-180, le=180), NotBoolean]
 
 
 class ApiModel(BaseModel):

@@ -10,6 +10,7 @@ from curbline.core.database import Base
 RegionCode = Literal["US-WI", "US-VA", "JM"]
 DistanceUnit = Literal["mi", "km"]
 DriverStatus = Literal["active", "deactivated"]
+Actor = Literal["driver", "dispatch"]
 
 
 class Region(Base):

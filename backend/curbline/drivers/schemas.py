@@ -3,16 +3,27 @@ from typing import Annotated
 
 from pydantic import MISSING, AfterValidator, EmailStr, Field, StringConstraints
 
-from curbline.core.schemas import ApiModel, Identifier, Label, StrictModel, Text, ToUpperCase
+from curbline.core.schemas import (
+    ApiModel,
+    Identifier,
+    Label,
+    NotBoolean,
+    StrictModel,
+    Text,
+    ToUpperCase,
+    replace_error_message,
+)
 from curbline.drivers.models import DistanceUnit, DriverStatus, RegionCode
 
 Username = Annotated[Text, StringConstraints(min_length=1, max_length=254, to_lower=True)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=128)]
 PhoneNumber = Annotated[
-    str, StringConstraints(strip_whitespace=True, pattern=r"^\+?[0-9(][0-9 ().-]{1,28}[0-9]$")
+    str,
+    StringConstraints(strip_whitespace=True, pattern=r"^\+?[0-9(][0-9 ().-]{1,28}[0-9]$"),
+    replace_error_message("Expected a phone number without an extension, such as +1 608 555 0100"),
 ]
-SeatCount = Annotated[int, Field(ge=1, le=100)]
+SeatCount = Annotated[int, Field(ge=1, le=100), NotBoolean]
 RegionCodeInput = Annotated[RegionCode, ToUpperCase]
 
 

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from curbline.core.database import Base
+from curbline.drivers.models import Actor
 
 
 class Shift(Base):
@@ -22,3 +23,4 @@ class Shift(Base):
     driver_id: Mapped[str] = mapped_column(ForeignKey("drivers.id"))
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime | None]
+    ended_by: Mapped[Actor | None]

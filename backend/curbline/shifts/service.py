@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.core.clock import is_future_dated
 from curbline.core.database import get_row
 from curbline.core.errors import ConflictError, NotFoundError
+from curbline.drivers.models import Actor
 from curbline.drivers.service import increment_state_version
 from curbline.outbox.service import enqueue_webhook
 from curbline.shifts.models import Shift
@@ -39,8 +40,11 @@ async def open_shift(
     return shift
 
 
-async def close_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime) -> None:
+async def close_shift(
+    session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime, *, ended_by: Actor
+) -> None:
     shift.ended_at = max(now if is_future_dated(ended_at, now) else ended_at, shift.started_at)
+    shift.ended_by = ended_by
     await publish_shift_change(session, shift, "shift.ended", now)
 
 

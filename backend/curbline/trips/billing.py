@@ -6,14 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from curbline.core.database import lock_row
 from curbline.drivers.service import lock_drivers
 from curbline.trips.models import Offer, Trip
-from curbline.trips.rules import FINISHED_STATUSES, get_recorded_status
+from curbline.trips.rules import get_recorded_status
 
 
-def get_billing_priority(offer: Offer) -> tuple[bool, bool, int]:
-    has_finished_trip = offer.ended_by == "driver" and offer.status in FINISHED_STATUSES
+def get_billing_priority(offer: Offer) -> tuple[bool, int]:
     # A driver out of coverage can complete a trip that dispatch has cancelled or taken back.
     has_recorded_completion = get_recorded_status(offer.events) == "completed"
-    return has_finished_trip, has_recorded_completion, offer.sequence_number
+    return has_recorded_completion, offer.sequence_number
 
 
 def find_billable_offer(offers: Sequence[Offer]) -> Offer | None:

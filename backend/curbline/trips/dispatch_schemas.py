@@ -4,7 +4,7 @@ from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import MISSING, Field, StringConstraints
+from pydantic import MISSING, BeforeValidator, Field, StringConstraints
 
 from curbline.core.pagination import PageQuery
 from curbline.core.schemas import (
@@ -12,14 +12,16 @@ from curbline.core.schemas import (
     Description,
     Identifier,
     Label,
+    NotBoolean,
+    QueryTimestamp,
     StrictModel,
     Text,
     Timestamp,
     ToLowerCase,
 )
-from curbline.drivers.models import RegionCode
+from curbline.drivers.models import Actor, RegionCode
 from curbline.drivers.schemas import RegionCodeInput, SeatCount
-from curbline.trips.models import Actor, MobilityType, ServiceType, SignatureStatus
+from curbline.trips.models import MobilityType, ServiceType, SignatureStatus
 from curbline.trips.rules import TripStatus
 from curbline.trips.schemas import Place, TripDetails, TripEventResponse
 
@@ -27,8 +29,10 @@ DEFAULT_NO_SHOW_WAIT_MINUTES = 10
 DEFAULT_OFFER_TIMEOUT_SECONDS = 60
 
 Notes = Annotated[Text, StringConstraints(max_length=2000)]
-CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
-NoShowWaitMinutes = Annotated[int, Field(ge=0, le=240)]
+QueryDate = Annotated[
+    date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1)), BeforeValidator(lambda value: value.strip())
+]
+NoShowWaitMinutes = Annotated[int, Field(ge=0, le=240), NotBoolean]
 ServiceTypeInput = Annotated[ServiceType, ToLowerCase]
 MobilityTypeInput = Annotated[MobilityType, ToLowerCase]
 # Only an offer can be declined or expired.
@@ -80,8 +84,8 @@ class TripQuery(PageQuery):
     region_code: RegionCodeInput | None = None
     status: TripStatusInput | None = None
     needs_review: bool | None = None
-    pickup_from: Timestamp | None = None
-    pickup_before: Timestamp | None = None
+    pickup_from: QueryTimestamp | None = None
+    pickup_before: QueryTimestamp | None = None
 
 
 class SignatureQuery(StrictModel):
@@ -89,8 +93,8 @@ class SignatureQuery(StrictModel):
 
 
 class TripLogQuery(StrictModel):
-    start_date: CalendarDate
-    end_date: CalendarDate
+    start_date: QueryDate
+    end_date: QueryDate
 
 
 class OfferCreate(StrictModel):
@@ -116,6 +120,9 @@ class OfferResponse(ApiModel):
     ended_at: datetime | None
     ended_by: Actor | None
     end_reason: str | None
+    wait_minutes: int
+    distance_m: int | None
+    signature_status: SignatureStatus | None
 
 
 class DispatchTripResponse(TripDetails):

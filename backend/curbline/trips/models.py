@@ -1,19 +1,19 @@
 from collections.abc import Iterable
 from datetime import datetime
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, literal_column, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from curbline.core.database import Base
-from curbline.drivers.models import RegionCode
-from curbline.trips.rules import ACTIVE_STATUSES, FINISHED_STATUSES, EventType, TripStatus
+from curbline.drivers.models import Actor, RegionCode
+from curbline.trips.rules import ACTIVE_STATUSES, FINISHED_STATUSES, EventType, TripStatus, get_wait_minutes
 
 ServiceType = Literal["nemt", "private_hire"]
 MobilityType = Literal["ambulatory", "wheelchair"]
 SignatureStatus = Literal["signed", "unable", "declined"]
-Actor = Literal["driver", "dispatch"]
 
 # A driver has at most one offer in OPEN_STATUSES, and a trip at most one in CURRENT_STATUSES.
 OPEN_STATUSES: tuple[TripStatus, ...] = ("offered", *ACTIVE_STATUSES)
@@ -115,9 +115,15 @@ class Offer(Base):
     # Faulty fixes can add up to more than 32 bits, which must not fail the completion.
     distance_m: Mapped[int | None] = mapped_column(BigInteger)
     signature_status: Mapped[SignatureStatus | None]
+    # The TripDetails when the trip returned to dispatch. Later changes are for its next driver only.
+    trip_snapshot: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
     trip: Mapped[Trip] = relationship(lazy="joined", innerjoin=True)
     events: Mapped[list[TripEvent]] = relationship(lazy="selectin", order_by=TripEvent.sequence_number)
+
+    @property
+    def wait_minutes(self) -> int:
+        return get_wait_minutes(self.events, self.ended_at)
 
 
 class Signature(Base):

@@ -4,16 +4,19 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, raiseload
 
 from curbline.core.errors import NotFoundError
+from curbline.drivers.models import Actor
 from curbline.drivers.service import increment_state_version
 from curbline.outbox.notifications import notify_driver
 from curbline.outbox.service import enqueue_webhook
-from curbline.trips.models import CURRENT_STATUSES, OPEN_STATUSES, Actor, Offer, build_status_filter
-from curbline.trips.rules import TripStatus
+from curbline.trips.expiry import build_unexpired_filter, is_offer_overdue
+from curbline.trips.models import CURRENT_STATUSES, OPEN_STATUSES, Offer, build_status_filter
+from curbline.trips.responses import build_trip_details
+from curbline.trips.rules import FINISHED_STATUSES, TripStatus
 
 WEBHOOK_TYPE_BY_END_STATUS = {"declined": "offer.declined", "expired": "offer.expired"}
 
@@ -37,22 +40,10 @@ SELECT_TRIP_OFFER = SELECT_LATEST_OFFER.where(TRIP_FILTER, Offer.id == bindparam
 SELECT_DRIVER_OFFER = SELECT_LATEST_OFFER.where(TRIP_FILTER, DRIVER_FILTER)
 
 
-def is_offer_overdue(offer: Offer, now: datetime) -> bool:
-    return offer.status == "offered" and offer.expires_at <= now
-
-
-def build_unexpired_filter(now: datetime) -> ColumnElement[bool]:
-    return or_(Offer.status != "offered", Offer.expires_at > now)
-
-
 def build_open_offer_filter(driver_id: SQLColumnExpression[str], now: datetime) -> ColumnElement[bool]:
     return exists().where(
         Offer.driver_id == driver_id, build_status_filter(OPEN_STATUSES), build_unexpired_filter(now)
     )
-
-
-def get_offer_status(offer: Offer, now: datetime) -> TripStatus:
-    return "expired" if is_offer_overdue(offer, now) else offer.status
 
 
 async def find_offer(session: AsyncSession, statement: Select[Offer], **parameters: str) -> Offer | None:
@@ -136,6 +127,8 @@ async def end_offer(
     offer.ended_at = ended_at or now
     offer.ended_by = ended_by
     offer.end_reason = reason
+    if status not in FINISHED_STATUSES:
+        offer.trip_snapshot = build_trip_details(offer.trip).model_dump(mode="json")
     await publish_offer_change(
         session, offer, WEBHOOK_TYPE_BY_END_STATUS.get(status, "trip.updated"), now, changed_by=ended_by
     )

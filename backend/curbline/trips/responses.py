@@ -3,9 +3,9 @@ from datetime import datetime
 
 from curbline.trips.billing import find_billable_offer
 from curbline.trips.dispatch_schemas import DispatchTripResponse, OfferResponse
+from curbline.trips.expiry import get_offer_status, is_offer_overdue
 from curbline.trips.models import CURRENT_STATUSES, Offer, Trip
-from curbline.trips.offers import get_offer_status, is_offer_overdue
-from curbline.trips.rules import TripStatus, get_wait_minutes
+from curbline.trips.rules import TripStatus
 from curbline.trips.schemas import Place, TripDetails, TripEventResponse, TripResponse
 
 
@@ -32,7 +32,8 @@ def build_offer_response(offer: Offer, now: datetime) -> OfferResponse:
 def build_trip_response(offer: Offer, now: datetime) -> TripResponse:
     offer_response = build_offer_response(offer, now)
     status = offer_response.status
-    details = build_trip_details(offer.trip)
+    snapshot = offer.trip_snapshot
+    details = TripDetails.model_validate(snapshot) if snapshot else build_trip_details(offer.trip)
     if status in ("declined", "expired"):
         details.passenger_first_name = ""
         details.notes = ""
@@ -48,7 +49,7 @@ def build_trip_response(offer: Offer, now: datetime) -> TripResponse:
         ended_at=offer_response.ended_at,
         ended_by=offer.ended_by,
         events=build_event_responses(offer),
-        wait_minutes=get_wait_minutes(offer.events, offer.ended_at),
+        wait_minutes=offer_response.wait_minutes,
         distance_m=offer.distance_m,
         signature_status=offer.signature_status,
     )
@@ -82,9 +83,7 @@ def build_dispatch_trip_response(
         cancel_reason=current_offer.end_reason if current_offer else trip.cancel_reason,
         offers=[build_offer_response(offer, now) for offer in offers],
         events=[event for offer in offers for event in build_event_responses(offer)],
-        wait_minutes=get_wait_minutes(reported_offer.events, reported_offer.ended_at)
-        if reported_offer
-        else 0,
+        wait_minutes=reported_offer.wait_minutes if reported_offer else 0,
         needs_review=any(offer.needs_review for offer in offers),
         pickup_eta_at=pickup_eta_at,
         driver_id=reported_offer and reported_offer.driver_id,

@@ -15,7 +15,8 @@ from curbline.core.schemas import (
     StrictModel,
     Timestamp,
 )
-from curbline.trips.models import Actor, MobilityType, ServiceType, SignatureStatus
+from curbline.drivers.models import Actor
+from curbline.trips.models import MobilityType, ServiceType, SignatureStatus
 from curbline.trips.rules import EventType, TripStatus
 
 DeclineReason = Literal[

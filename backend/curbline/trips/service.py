@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.trips.dispatch_schemas import TripCreate, TripQuery, TripUpdate
+from curbline.trips.expiry import build_unexpired_filter
 from curbline.trips.models import CURRENT_STATUSES, Offer, Trip, build_status_filter
-from curbline.trips.offers import build_unexpired_filter
 from curbline.trips.rules import TripStatus
 
 # A scheduled trip that is this late leaves the driver's schedule and is not offered automatically.
@@ -49,8 +49,11 @@ def build_trip_status_filter(status: TripStatus, now: datetime) -> ColumnElement
             build_status_filter(CURRENT_STATUSES), build_unexpired_filter(now)
         )
         return and_(~Trip.is_finished, ~is_held)
-    has_status = build_offer_exists_filter(build_status_filter([status]), build_unexpired_filter(now))
-    return or_(Trip.cancelled_at.is_not(None), has_status) if status == "cancelled" else has_status
+    if status == "cancelled":
+        # A cancelled trip need not have a cancelled offer.
+        has_other_outcome = build_offer_exists_filter(build_status_filter(["completed", "no_show"]))
+        return and_(Trip.is_finished, ~has_other_outcome)
+    return build_offer_exists_filter(build_status_filter([status]), build_unexpired_filter(now))
 
 
 def build_trip_list_statement(query: TripQuery, now: datetime) -> Select[Trip]:

@@ -50,7 +50,7 @@ def validate_sign_in_possible(email: str | None, password_hash: str | None) -> N
 
 async def create_driver(
     session: AsyncSession, request: DriverCreate, jwt_secret: SecretStr, now: datetime
-) -> Driver:
+) -> None:
     values = request.model_dump(exclude={"password"})
     password_hash = await hash_password(request.password) if request.password else None
     validate_sign_in_possible(request.email, password_hash)
@@ -62,11 +62,10 @@ async def create_driver(
     if is_new:
         if password_hash is None:
             await invite_driver(session, driver, jwt_secret, now)
-        return driver
+        return
     has_same_password = not request.password or await verify_password(request.password, driver.password_hash)
     if not (has_column_values(driver, values) and has_same_password):
         raise IdConflictError("Driver", driver.id)
-    return driver
 
 
 async def update_driver(
@@ -112,7 +111,7 @@ async def deactivate_driver(session: AsyncSession, driver_id: str, now: datetime
         offer.needs_review = offer.accepted_at is not None
         await revoke_offer(session, offer, "unassigned", "driver_deactivated", now)
     if shift := await find_open_shift(session, driver_id):
-        await end_shift(session, shift, now, now)
+        await end_shift(session, shift, now, now, ended_by="dispatch")
     return driver
 
 

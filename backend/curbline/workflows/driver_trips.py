@@ -10,8 +10,9 @@ from curbline.drivers.models import Driver, Vehicle
 from curbline.drivers.service import lock_active_driver
 from curbline.locations.trip_distance import update_offer_distance
 from curbline.trips.events import append_event, is_event_stored
+from curbline.trips.expiry import get_offer_status
 from curbline.trips.models import Offer, Trip
-from curbline.trips.offers import end_offer, get_driver_offer, get_offer_status, publish_offer_change
+from curbline.trips.offers import end_offer, get_driver_offer, publish_offer_change
 from curbline.trips.rules import (
     ACTIVE_STATUSES,
     FINISHED_STATUSES,

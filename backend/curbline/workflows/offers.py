@@ -10,8 +10,9 @@ from curbline.outbox.notifications import notify_driver
 from curbline.shifts.service import find_open_shift
 from curbline.trips.dispatch_schemas import OfferCreate
 from curbline.trips.eligibility import IneligibleDriverError, validate_driver_eligibility
+from curbline.trips.expiry import is_offer_overdue
 from curbline.trips.models import Offer, Trip
-from curbline.trips.offers import expire_if_overdue, find_current_offer, find_open_offer, is_offer_overdue
+from curbline.trips.offers import expire_if_overdue, find_current_offer, find_open_offer
 from curbline.workflows.assignment import (
     lock_trip_drivers,
     publish_schedule_change,

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import get_row, lock_row
 from curbline.core.errors import ConflictError, IdConflictError
-from curbline.drivers.models import Driver
+from curbline.drivers.models import Actor, Driver
 from curbline.drivers.service import lock_active_driver
 from curbline.locations.service import delete_fixes_after_shift
 from curbline.locations.tracking import create_tracking_state, delete_tracking_state
@@ -29,7 +29,9 @@ async def start_shift(
     create_tracking_state(session, driver_id, shift.id, now)
 
 
-async def end_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime) -> None:
+async def end_shift(
+    session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime, *, ended_by: Actor
+) -> None:
     """Decline an open offer and close `shift`, unless it has ended. Requires the driver's row lock."""
     if shift.ended_at is not None:
         return
@@ -40,7 +42,7 @@ async def end_shift(session: AsyncSession, shift: Shift, ended_at: datetime, now
         await end_offer(session, offer, "declined", now, ended_by="driver", reason="shift_ending")
         # Dispatch can also end a shift, while the phone still shows the offer.
         await notify_driver(session, shift.driver_id, "trip:update", offer.id)
-    await close_shift(session, shift, ended_at, now)
+    await close_shift(session, shift, ended_at, now, ended_by=ended_by)
     await delete_tracking_state(session, shift.driver_id)
     await delete_fixes_after_shift(session, shift)
 
@@ -49,12 +51,18 @@ async def end_shift_as_driver(
     session: AsyncSession, driver_id: str, shift_id: UUID, ended_at: datetime, now: datetime
 ) -> None:
     await lock_active_driver(session, driver_id)
-    await end_shift(session, await get_driver_shift(session, driver_id, shift_id), ended_at, now)
+    shift = await get_driver_shift(session, driver_id, shift_id)
+    if shift.ended_at is None:
+        await end_shift(session, shift, ended_at, now, ended_by="driver")
+    elif shift.ended_by == "dispatch" and ended_at < shift.ended_at:
+        # The driver had already gone offline, out of coverage.
+        await close_shift(session, shift, ended_at, now, ended_by="driver")
+        await delete_fixes_after_shift(session, shift)
 
 
 async def end_shift_as_dispatch(session: AsyncSession, shift_id: UUID, now: datetime) -> Shift:
     shift = await get_row(session, Shift, shift_id)
     await lock_row(session, Driver, shift.driver_id)
     await session.refresh(shift)
-    await end_shift(session, shift, now, now)
+    await end_shift(session, shift, now, now, ended_by="dispatch")
     return shift

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.support.actions import accept_offer, offer_trip, parse_error, unassign_trip
-from tests.support.builders import build_shift_start
+from tests.support.actions import accept_offer, get_json, offer_trip, parse_error, patch_json, unassign_trip
+from tests.support.builders import DROPOFF, build_shift_start
 from tests.support.routes import DRIVER_ROUTES, build_bearer_header, parametrize_routes
 from tests.support.snapshots import read_all_rows
 
@@ -60,3 +60,20 @@ async def test_shift_start_with_foreign_shift_id_returns_409(shift, other_driver
     response = await other_driver.client.post("/shifts", json=build_shift_start(id=shift["id"]))
 
     assert parse_error(response) == (409, "id-conflict")
+
+
+async def test_previous_driver_does_not_see_later_change_to_trip(dispatch_client, driver, active_trip):
+    await unassign_trip(dispatch_client, active_trip)
+    expected_trip = await get_json(driver.client, f"/trips/{active_trip['id']}")
+
+    await patch_json(dispatch_client, f"/dispatch/trips/{active_trip['id']}", {"notes": "Gate code 4411"})
+
+    assert await get_json(driver.client, f"/trips/{active_trip['id']}") == expected_trip
+
+
+async def test_driver_whose_offer_expired_does_not_see_later_pickup(dispatch_client, driver, offer, clock):
+    clock.advance_time(seconds=60)
+
+    await patch_json(dispatch_client, f"/dispatch/trips/{offer['id']}", {"pickup": DROPOFF})
+
+    assert (await get_json(driver.client, f"/trips/{offer['id']}"))["pickup"] == offer["pickup"]

@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from tests.support.actions import create_client, parse_error
+from tests.support.actions import create_client, parse_error, patch_json
 from tests.support.builders import PASSWORD
 from tests.support.passwords import NEW_PASSWORD, get_sign_in_status
 
@@ -63,3 +63,19 @@ async def test_guess_limit_applies_from_another_ip(app, driver):
     response = await post_password_change(create_client(app, driver.client.headers, client_ip="127.0.0.2"))
 
     assert parse_error(response) == (429, "too-many-attempts")
+
+
+async def test_dispatch_sets_password_of_driver_without_email(
+    anonymous_client, dispatch_client, create_driver
+):
+    driver = await create_driver(email=None)
+
+    await patch_json(dispatch_client, f"/dispatch/drivers/{driver.id}", {"password": NEW_PASSWORD})
+
+    assert await get_sign_in_status(anonymous_client, driver.username, NEW_PASSWORD) == 200
+
+
+async def test_password_from_dispatch_revokes_auth_session(dispatch_client, driver):
+    await patch_json(dispatch_client, f"/dispatch/drivers/{driver.id}", {"password": NEW_PASSWORD})
+
+    assert parse_error(await driver.client.get("/me")) == (401, "invalid-token")

@@ -83,7 +83,7 @@ async def test_request_beyond_mail_limit_keeps_latest_code(
     assert (await post_reset_confirmation(anonymous_client, driver.username, code)).status_code == 204
 
 
-async def test_reset_lifts_sign_in_limit(anonymous_client, driver, code):
+async def test_reset_clears_sign_in_failures(anonymous_client, driver, code):
     await asyncio.gather(
         *(get_sign_in_status(anonymous_client, driver.username, "incorrect") for _ in range(10))
     )

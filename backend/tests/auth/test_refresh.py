@@ -1,14 +1,5 @@
-from tests.support.actions import (
-    create_client,
-    deactivate_driver,
-    get_json,
-    parse_error,
-    parse_success,
-)
-
-
-async def post_refresh(client, refresh_token):
-    return await client.post("/auth/refresh", json={"refreshToken": refresh_token})
+from tests.support.actions import create_client, deactivate_driver, get_json, parse_error, parse_success
+from tests.support.requests import post_refresh
 
 
 async def rotate_token(client, refresh_token):

@@ -1,15 +1,11 @@
-import pytest
+from types import SimpleNamespace
 
-from tests.support.actions import (
-    create_client,
-    deactivate_driver,
-    parse_error,
-    parse_success,
-    post_json,
-)
-from tests.support.builders import (
-    PASSWORD,
-)
+import pytest
+from jose import jwt
+
+from curbline.auth import tokens
+from tests.support.actions import create_client, deactivate_driver, parse_error, parse_success, post_json
+from tests.support.builders import PASSWORD
 
 
 async def post_login(client, username, password=PASSWORD):
@@ -26,6 +22,14 @@ async def test_login_ignores_case_and_surrounding_spaces(anonymous_client, creat
     driver = await create_driver(username="Dana", email="dana@example.com")
 
     assert parse_success(await post_login(anonymous_client, login))["driverId"] == driver.id
+
+
+async def test_access_token_lasts_15_minutes(create_driver, monkeypatch):
+    monkeypatch.setattr(tokens, "time", SimpleNamespace(time=lambda: 0))
+
+    driver = await create_driver()
+
+    assert jwt.get_unverified_claims(driver.access_token)["exp"] == 15 * 60
 
 
 async def test_wrong_password_returns_401(anonymous_client, driver):

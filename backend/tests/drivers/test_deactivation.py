@@ -6,9 +6,7 @@ from tests.support.actions import (
     post_json,
     record_event,
 )
-from tests.support.builders import (
-    PASSWORD,
-)
+from tests.support.builders import PASSWORD
 
 
 async def test_deactivation_ends_shift(dispatch_client, driver, shift):

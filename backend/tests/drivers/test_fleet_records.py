@@ -1,15 +1,7 @@
 import pytest
 
-from tests.support.actions import (
-    get_json,
-    parse_error,
-    patch_json,
-    post_json,
-)
-from tests.support.builders import (
-    build_driver,
-    build_vehicle,
-)
+from tests.support.actions import get_json, parse_error, patch_json, post_json
+from tests.support.builders import build_driver, build_vehicle
 
 
 @pytest.fixture
@@ -82,3 +74,19 @@ async def test_region_has_default_emergency_numbers(create_driver, region_code, 
     region = (await get_json(driver.client, "/me"))["region"]
 
     assert [number["phone"] for number in region["emergencyNumbers"]] == expected_phones
+
+
+async def test_changed_emergency_numbers_reach_drivers_of_region(dispatch_client, driver):
+    numbers = [{"label": "Campus police", "phone": "608-555-0199"}]
+
+    await patch_json(dispatch_client, "/dispatch/regions/US-WI", {"emergencyNumbers": numbers})
+
+    assert (await get_json(driver.client, "/me"))["region"]["emergencyNumbers"] == numbers
+
+
+async def test_cursor_continues_region_list(dispatch_client):
+    first_page = await get_json(dispatch_client, "/dispatch/regions", limit=2)
+
+    second_page = await get_json(dispatch_client, "/dispatch/regions", cursor=first_page["nextCursor"])
+
+    assert [region["code"] for region in second_page["items"]] == ["US-WI"]

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.actions import create_trip, get_json, parse_success, patch_json
 from tests.support.builders import PICKUP, build_trip
+from tests.support.trip_log import get_trip_log
 
 
 def list_invalid_fields(response):
@@ -44,7 +45,9 @@ async def test_unescaped_plus_in_query_is_positive_offset(dispatch_client):
     assert [trip["id"] for trip in parse_success(response)["items"]] == ["earlier"]
 
 
-@pytest.mark.parametrize("timestamp", ["20300115", "203001150930", 20300115, "2030-01-15 09:30"])
+@pytest.mark.parametrize(
+    "timestamp", ["20300115", "203001150930", 20300115, "2030-01-15 09:30", "2030-01-15 09:30 06:00"]
+)
 async def test_ambiguous_timestamp_is_refused(dispatch_client, timestamp):
     response = await dispatch_client.post("/dispatch/trips", json=build_trip(scheduledPickupAt=timestamp))
 
@@ -81,3 +84,45 @@ async def test_pickup_at_zero_coordinates_is_refused(dispatch_client):
     trip = build_trip(pickup=PICKUP | {"lat": 0, "lng": 0})
 
     assert list_invalid_fields(await dispatch_client.post("/dispatch/trips", json=trip)) == ["pickup"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({"noShowWaitMinutes": False}, "noShowWaitMinutes"),
+        ({"passengerCount": True}, "passengerCount"),
+        ({"pickup": PICKUP | {"lat": False}}, "pickup.lat"),
+    ],
+)
+async def test_boolean_is_not_read_as_number(dispatch_client, fields, expected_field):
+    response = await dispatch_client.post("/dispatch/trips", json=build_trip(**fields))
+
+    assert list_invalid_fields(response) == [expected_field]
+
+
+async def test_trip_log_date_ignores_surrounding_spaces(dispatch_client):
+    assert (await get_trip_log(dispatch_client, endDate=" 2027-01-31 ")).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("content_type", "content", "expected_message"),
+    [
+        (
+            "application/x-www-form-urlencoded",
+            "{}",
+            "body: Expected the header Content-Type: application/json",
+        ),
+        ("application/json", '{"dispatchPhone": }', "body: Invalid JSON at character 18"),
+        (
+            "application/json",
+            '{"dispatchPhone": "608-555-0100 x12"}',
+            "dispatchPhone: Expected a phone number without an extension, such as +1 608 555 0100",
+        ),
+    ],
+)
+async def test_error_message_describes_mistake(dispatch_client, content_type, content, expected_message):
+    response = await dispatch_client.patch(
+        "/dispatch/regions/JM", content=content, headers={"Content-Type": content_type}
+    )
+
+    assert response.json()["message"] == expected_message

@@ -91,6 +91,11 @@ async def test_resend_delivers_with_same_id(dispatch_client, failed_delivery, jo
     await deliver_webhooks(job_context)
 
     assert get_webhook_ids(webhook_receiver) == [failed_delivery["id"]]
+
+
+async def test_resent_delivery_leaves_failed_list(dispatch_client, failed_delivery):
+    await post_json(dispatch_client, f"/dispatch/webhook-deliveries/{failed_delivery['id']}/resend")
+
     assert await list_deliveries(dispatch_client) == []
 
 

@@ -4,13 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from curbline.outbox.models import OutboxItem
-from tests.support.actions import (
-    cancel_trip,
-    get_dispatch_trip,
-    get_json,
-    get_state,
-    unassign_trip,
-)
+from tests.support.actions import cancel_trip, get_dispatch_trip, get_json, get_state, unassign_trip
 from tests.support.locations import build_trip_fixes, record_events, upload_fixes
 
 

@@ -13,14 +13,19 @@ from tests.support.messages import (
 )
 
 
-async def test_ack_holds_stored_message(dispatch_client, active_trip, driver_socket, clock):
+async def test_ack_holds_message_with_its_sent_time(active_trip, driver_socket, clock):
     payload = build_driver_message(active_trip)
     clock.advance_time(hours=1)
 
     ack = await driver_socket.send_event("message:send", payload)
 
     assert ack == {"message": payload | {"sender": "driver", "state": "sent", "isRelayed": True}}
-    assert await list_dispatch_messages(dispatch_client, active_trip) == [ack["message"]]
+
+
+async def test_dispatch_reads_acknowledged_message(dispatch_client, active_trip, driver_socket):
+    message = await send_driver_message(driver_socket, active_trip)
+
+    assert await list_dispatch_messages(dispatch_client, active_trip) == [message]
 
 
 async def test_message_enqueues_webhook(session_factory, driver, active_trip, driver_socket):

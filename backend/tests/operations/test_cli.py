@@ -7,6 +7,7 @@ from sqlalchemy import make_url
 from curbline.cli import main
 from tests.support.actions import create_client, parse_error
 from tests.support.builders import create_id
+from tests.support.snapshots import read_all_rows
 
 
 def add_url_parameters(database_url, **parameters):
@@ -36,6 +37,12 @@ async def test_created_key_authenticates_dispatch(app, run_command):
     response = await create_client(app, {"X-API-Key": api_key}).get("/dispatch/regions")
 
     assert response.status_code == 200
+
+
+async def test_created_key_is_not_stored(session_factory, run_command):
+    api_key = await run_command("create-api-key", "console")
+
+    assert api_key not in str(await read_all_rows(session_factory))
 
 
 async def test_list_shows_status_and_name(run_command):

@@ -5,7 +5,8 @@ import pytest
 from curbline.core.database import open_transaction
 from curbline.jobs.offers import expire_driver_offer
 from tests.races.ordering import list_outcomes
-from tests.races.requests import (
+from tests.support.actions import get_dispatch_trip, get_state, post_offer
+from tests.support.requests import (
     list_offer_statuses,
     post_accept,
     post_cancellation,
@@ -13,7 +14,6 @@ from tests.races.requests import (
     post_decline,
     post_shift_end,
 )
-from tests.support.actions import get_dispatch_trip, get_state, post_offer
 
 
 async def run_expiry_job(session_factory, driver, offer):

@@ -6,9 +6,9 @@ import pytest
 from curbline.auth.hashing import hash_password
 from curbline.outbox.models import OutboxItem
 from tests.races.ordering import list_outcomes, race_on_table_writes, send_parallel_copies
-from tests.races.requests import post_deactivation, post_login, post_refresh
 from tests.support.builders import PASSWORD
 from tests.support.passwords import NEW_PASSWORD, get_sign_in_status, request_password_reset
+from tests.support.requests import post_deactivation, post_login, post_refresh
 from tests.support.routes import build_bearer_header
 from tests.support.worker import count_rows
 

@@ -7,16 +7,16 @@ import pytest
 from curbline.core.database import open_transaction
 from curbline.workflows.scheduled_offers import offer_earliest_due_trip
 from tests.races.ordering import list_outcomes, race_on_driver_locks
-from tests.races.requests import (
+from tests.support.actions import create_trip, get_state, offer_trip, post_json, post_offer
+from tests.support.builders import START_TIME, build_trip
+from tests.support.locations import build_fix, upload_fixes
+from tests.support.requests import (
     list_offer_statuses,
     patch_scheduled_driver,
     post_cancellation,
     post_deactivation,
     post_shift_end,
 )
-from tests.support.actions import create_trip, get_state, offer_trip, post_json, post_offer
-from tests.support.builders import START_TIME, build_trip
-from tests.support.locations import build_fix, upload_fixes
 
 
 async def run_schedule_job(session_factory, driver):

@@ -1,8 +1,8 @@
 from curbline.messages.models import Message
 from tests.races.ordering import list_outcomes, race_on_table_writes
-from tests.races.requests import post_erasure
 from tests.support.locations import build_fix, list_stored_fixes, post_fixes
 from tests.support.messages import emit_message, list_message_webhooks, post_dispatch_message
+from tests.support.requests import post_erasure
 from tests.support.signatures import PNG_IMAGE, get_signature, post_signature
 from tests.support.worker import count_rows
 

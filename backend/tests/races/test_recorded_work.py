@@ -1,10 +1,10 @@
 import pytest
 
 from tests.races.ordering import list_outcomes
-from tests.races.requests import post_cancellation, post_deactivation
 from tests.support.actions import get_dispatch_trip, get_json, post_event
 from tests.support.builders import build_shift_start, format_time
-from tests.support.locations import build_trip_fixes, post_fixes, record_events
+from tests.support.locations import build_fix, build_trip_fixes, post_fixes, record_events, upload_fixes
+from tests.support.requests import post_cancellation, post_deactivation, post_shift_end
 
 parametrize_both_orders = pytest.mark.parametrize("order_requests", [list, reversed])
 
@@ -90,3 +90,19 @@ async def test_state_read_during_write_has_version_and_content_of_write(race_in_
     )
 
     assert read_response.json() == write_response.json()
+
+
+async def test_batch_during_shift_end_is_checked_against_end(race_in_order, driver, shift):
+    fix = build_fix(shift, seconds=15)
+
+    _, result = await race_in_order(post_shift_end(driver, shift), upload_fixes(driver, fix))
+
+    assert result["rejectedFixes"] == [{"id": fix["id"], "code": "outside-shift"}]
+
+
+async def test_deactivation_before_batch_refuses_batch(race_in_order, dispatch_client, driver, shift):
+    responses = await race_in_order(
+        post_deactivation(dispatch_client, driver), post_fixes(driver, build_fix(shift))
+    )
+
+    assert list_outcomes(responses) == ["ok", "account-inactive"]

@@ -12,15 +12,9 @@ from tests.support.actions import (
     start_trip,
     unassign_trip,
 )
-from tests.support.builders import (
-    build_shift_end,
-    build_shift_start,
-    format_time,
-)
-
-
-async def post_shift_end(driver, shift, **fields):
-    return await driver.client.post(f"/shifts/{shift['id']}/end", json=build_shift_end(**fields))
+from tests.support.builders import build_shift_start, format_time
+from tests.support.locations import get_dispatch_driver
+from tests.support.requests import post_shift_end
 
 
 async def list_shifts(driver):
@@ -61,10 +55,11 @@ async def test_start_replay_does_not_reopen_shift(driver, shift):
     assert await start_shift(driver, id=shift["id"]) is None
 
 
-async def test_second_end_keeps_first_end_time(driver, shift):
+@pytest.mark.parametrize("second_end_minutes", [0, 2])
+async def test_second_end_keeps_first_end_time(driver, shift, second_end_minutes):
     await post_shift_end(driver, shift, endedAt=format_time(minutes=1))
 
-    parse_success(await post_shift_end(driver, shift, endedAt=format_time(minutes=2)))
+    parse_success(await post_shift_end(driver, shift, endedAt=format_time(minutes=second_end_minutes)))
 
     assert (await list_shifts(driver))[0]["endedAt"] == format_time(minutes=1)
 
@@ -83,6 +78,32 @@ async def test_dispatch_ends_shift(dispatch_client, driver, shift):
     await post_json(dispatch_client, f"/dispatch/shifts/{shift['id']}/end")
 
     assert (await get_state(driver))["shift"] is None
+
+
+@pytest.fixture
+async def shift_ended_by_dispatch(dispatch_client, shift, clock):
+    """Dispatch ended it after 14 hours."""
+    clock.advance_time(hours=14)
+    return await post_json(dispatch_client, f"/dispatch/shifts/{shift['id']}/end")
+
+
+@pytest.mark.parametrize(("end_hours", "expected_hours"), [(8, 8), (15, 14)])
+async def test_queued_end_replaces_only_later_end_by_dispatch(
+    driver, shift_ended_by_dispatch, clock, end_hours, expected_hours
+):
+    clock.advance_time(hours=10)
+
+    await post_shift_end(driver, shift_ended_by_dispatch, endedAt=format_time(hours=end_hours))
+
+    assert (await list_shifts(driver))[0]["endedAt"] == format_time(hours=expected_hours)
+
+
+async def test_queued_end_keeps_next_shift_available(dispatch_client, driver, shift_ended_by_dispatch):
+    await start_shift(driver, startedAt=format_time(hours=14))
+
+    await post_shift_end(driver, shift_ended_by_dispatch, endedAt=format_time(hours=8))
+
+    assert (await get_dispatch_driver(dispatch_client, driver))["availability"] == "available"
 
 
 async def test_list_has_own_shifts_newest_first(driver, shift, other_driver):

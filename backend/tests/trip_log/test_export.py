@@ -51,7 +51,7 @@ async def test_dates_apply_in_region_zone(dispatch_client, region_code, pickup_a
     assert [row["scheduledPickupAt"] for row in rows] == expected_times
 
 
-async def test_export_continues_past_page_without_finished_trip(monkeypatch, dispatch_client):
+async def test_export_reads_every_page(monkeypatch, dispatch_client):
     monkeypatch.setattr(export, "EXPORT_PAGE_SIZE", 1)
     await create_cancelled_trip(dispatch_client, id="trip-3")
     await create_trip(dispatch_client, id="trip-2")

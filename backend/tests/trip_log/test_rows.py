@@ -8,6 +8,7 @@ from tests.support.actions import (
     offer_trip,
     patch_json,
     record_event,
+    start_shift,
     start_trip,
     unassign_trip,
 )
@@ -85,6 +86,43 @@ async def test_completed_trip_has_complete_row(dispatch_client, driver, shift):
     }
 
 
+@pytest.mark.parametrize(
+    ("arrived_at", "completed_at", "expected_cells"),
+    [
+        (
+            "2026-03-08T07:50:00Z",
+            "2026-03-08T08:10:00Z",
+            ["2026-03-08 01:50:00", "2026-03-08 03:10:00", "20"],
+        ),
+        (
+            "2026-11-01T06:50:00Z",
+            "2026-11-01T07:10:00Z",
+            ["2026-11-01 01:50:00", "2026-11-01 01:10:00", "20"],
+        ),
+    ],
+    ids=["clocks go forward", "clocks go back"],
+)
+async def test_daylight_saving_change_shifts_local_times_and_not_wait(
+    dispatch_client, driver, active_trip, arrived_at, completed_at, expected_cells
+):
+    await record_event(driver, active_trip, "arrived", at=arrived_at)
+    await record_event(driver, active_trip, "wait_start", at=arrived_at)
+    await record_event(driver, active_trip, "on_board", at=completed_at)
+    await record_event(driver, active_trip, "completed", at=completed_at)
+
+    assert await get_cells(dispatch_client, "arrivedAt", "endedAt", "waitMinutes") == expected_cells
+
+
+async def test_distance_in_jamaica_is_in_kilometers(dispatch_client, create_driver):
+    driver = await create_driver(regionCode="JM")
+    await start_shift(driver)
+    trip = await start_trip(dispatch_client, driver, regionCode="JM")
+    await upload_fixes(driver, *build_trip_fixes(trip, 0, 250))
+    await record_events(driver, trip, arrived=0, on_board=0, completed=250)
+
+    assert await get_cells(dispatch_client, "distance", "distanceUnit") == ["2.5", "km"]
+
+
 async def test_signed_trip_without_upload_has_no_image(dispatch_client, driver, active_trip):
     await complete_trip(driver, active_trip, signatureStatus="signed")
 
@@ -143,6 +181,16 @@ async def test_reassigned_trip_shows_driver_who_finished_it(dispatch_client, oth
     await complete_trip(other_driver, reassigned_trip)
 
     assert await get_cells(dispatch_client, "driverId", "needsReview") == [other_driver.id, "true"]
+
+
+async def test_offline_completion_is_shown_despite_next_drivers_no_show(
+    dispatch_client, driver, other_driver, reassigned_trip
+):
+    await record_events(other_driver, reassigned_trip, arrived=0, no_show=600)
+
+    cells = await get_cells(dispatch_client, "driverId", "driverOutcome", "outcome")
+
+    assert cells == [driver.id, "completed", "no_show"]
 
 
 async def test_cancelled_reassignment_shows_offline_completion(dispatch_client, driver, reassigned_trip):

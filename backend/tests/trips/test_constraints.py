@@ -5,9 +5,7 @@ from sqlalchemy.exc import IntegrityError
 from curbline.core.database import open_transaction
 from curbline.shifts.models import Shift
 from curbline.trips.models import Offer
-from tests.support.actions import (
-    start_trip,
-)
+from tests.support.actions import start_trip
 
 
 async def execute_statement(session_factory, statement):

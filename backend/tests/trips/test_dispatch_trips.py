@@ -13,10 +13,7 @@ from tests.support.actions import (
     start_trip,
     unassign_trip,
 )
-from tests.support.builders import (
-    PICKUP,
-    build_trip,
-)
+from tests.support.builders import PICKUP, build_trip, format_time
 
 
 async def list_trip_ids(dispatch_client, **query):
@@ -109,10 +106,24 @@ async def test_list_filters_by_status(dispatch_client, driver, shift, status):
     assert await list_trip_ids(dispatch_client, status=status) == [status]
 
 
-async def test_unassigned_list_includes_trip_handed_back(dispatch_client, driver, active_trip):
-    await record_event(driver, active_trip, "unassigned", reason="vehicle_fault")
+@pytest.mark.parametrize("status", ["unassigned", "cancelled"])
+async def test_list_includes_trip_that_driver_ended(dispatch_client, driver, active_trip, status):
+    await record_event(driver, active_trip, status, reason="other")
 
-    assert await list_trip_ids(dispatch_client, status="unassigned") == [active_trip["id"]]
+    assert await list_trip_ids(dispatch_client, status=status) == [active_trip["id"]]
+
+
+async def test_cancelled_list_omits_completed_trip(dispatch_client, driver, active_trip):
+    await complete_trip(driver, active_trip)
+
+    assert await list_trip_ids(dispatch_client, status="cancelled") == []
+
+
+@pytest.mark.parametrize("query", [{"regionCode": "JM"}, {"pickupFrom": format_time(days=1)}])
+async def test_list_filters_by_booking(dispatch_client, trip, query):
+    await create_trip(dispatch_client, id="T-2", regionCode="JM", scheduledPickupAt=format_time(days=1))
+
+    assert await list_trip_ids(dispatch_client, **query) == ["T-2"]
 
 
 async def test_list_filters_by_needs_review(dispatch_client, driver, active_trip):

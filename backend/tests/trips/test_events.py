@@ -32,6 +32,17 @@ async def test_completion_makes_driver_available(driver, active_trip):
     assert state["shift"]["availability"] == "available"
 
 
+@pytest.mark.parametrize(
+    ("event_type", "reason"), [("no_show", None), ("cancelled", "other"), ("unassigned", "other")]
+)
+async def test_early_end_makes_driver_available(driver, active_trip, event_type, reason):
+    await record_event(driver, active_trip, "arrived")
+
+    state = await record_event(driver, active_trip, event_type, at=format_time(minutes=10), reason=reason)
+
+    assert state["shift"]["availability"] == "available"
+
+
 async def test_event_increments_state_version(driver, active_trip):
     previous_state = await get_state(driver)
 
@@ -52,6 +63,15 @@ async def test_replay_after_later_stage_returns_current_state(driver, active_tri
     expected_state = await record_event(driver, active_trip, "on_board")
 
     assert await record_event(driver, active_trip, "arrived", id=event_id) == expected_state
+
+
+async def test_queued_event_keeps_recorded_time_beside_arrival_time(driver, active_trip, clock):
+    clock.advance_time(hours=2)
+
+    state = await record_event(driver, active_trip, "arrived", at=format_time(minutes=5))
+
+    event = state["activeTrip"]["events"][-1]
+    assert (event["at"], event["receivedAt"]) == (format_time(minutes=5), format_time(hours=2))
 
 
 async def test_event_without_position_is_stored(driver, active_trip):
@@ -77,6 +97,13 @@ async def test_future_dated_event_sets_needs_review(
     assert (await get_dispatch_trip(dispatch_client, active_trip))["needsReview"] is expected_flag
 
 
+async def test_wait_on_trip_without_requires_wait_returns_409(dispatch_client, driver, shift):
+    trip = await start_trip(dispatch_client, driver)
+    await record_event(driver, trip, "arrived")
+
+    assert parse_error(await post_event(driver, trip, "wait_start")) == (409, "invalid-transition")
+
+
 async def test_on_board_closes_open_wait(driver, active_trip):
     await record_event(driver, active_trip, "arrived")
     await record_event(driver, active_trip, "wait_start")
@@ -92,6 +119,10 @@ async def test_cancellation_by_dispatch_closes_open_wait(dispatch_client, driver
     clock.advance_time(minutes=7)
 
     assert (await cancel_trip(dispatch_client, active_trip))["waitMinutes"] == 7
+
+
+async def test_no_show_wait_defaults_to_10_minutes(active_trip):
+    assert active_trip["noShowWaitMinutes"] == 10
 
 
 async def test_no_show_is_validated_against_recorded_time(driver, active_trip, clock):

@@ -13,20 +13,8 @@ from tests.support.actions import (
     post_json,
     unassign_trip,
 )
-from tests.support.builders import (
-    build_accept,
-    build_decline,
-    build_vehicle,
-    create_id,
-)
-
-
-async def post_accept(driver, offer, **fields):
-    return await driver.client.post(f"/trips/{offer['id']}/accept", json=build_accept(offer, **fields))
-
-
-async def post_decline(driver, offer, **fields):
-    return await driver.client.post(f"/trips/{offer['id']}/decline", json=build_decline(offer, **fields))
+from tests.support.builders import build_vehicle, create_id
+from tests.support.requests import post_accept, post_decline
 
 
 async def test_accept_sets_en_route_pickup(active_trip):
@@ -88,6 +76,14 @@ async def test_declined_trip_has_no_passenger_details(driver, offer):
     await post_decline(driver, offer)
 
     trip = await get_json(driver.client, f"/trips/{offer['id']}")
+    assert (trip["passengerFirstName"], trip["notes"]) == ("", "")
+
+
+async def test_expired_trip_has_no_passenger_details(driver, offer, clock):
+    clock.advance_time(seconds=60)
+
+    trip = await get_json(driver.client, f"/trips/{offer['id']}")
+
     assert (trip["passengerFirstName"], trip["notes"]) == ("", "")
 
 

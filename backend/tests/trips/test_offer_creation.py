@@ -12,13 +12,19 @@ from tests.support.actions import (
     record_event,
     start_shift,
 )
-from tests.support.builders import (
-    format_time,
-)
+from tests.support.builders import format_time
 
 
 async def test_offer_lasts_60_seconds_by_default(offer):
     assert offer["offerExpiresAt"] == format_time(seconds=60)
+
+
+async def test_offer_shows_passenger_needs(dispatch_client, driver, shift):
+    needs = {"mobilityType": "wheelchair", "passengerCount": 2, "appointmentAt": format_time(hours=1)}
+
+    offer = await offer_trip(dispatch_client, driver, await create_trip(dispatch_client, **needs))
+
+    assert {name: offer[name] for name in needs} == needs
 
 
 async def test_expired_offer_leaves_driver_state(driver, offer, clock):

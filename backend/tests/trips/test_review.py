@@ -8,6 +8,7 @@ from tests.support.actions import (
     record_event,
     unassign_trip,
 )
+from tests.support.builders import format_time
 from tests.support.locations import build_trip_fixes, record_events, upload_fixes
 
 
@@ -56,3 +57,16 @@ async def test_finished_trip_reports_work_of_unassigned_driver(dispatch_client, 
     trip = await cancel_trip(dispatch_client, active_trip)
 
     assert (trip["driverId"], trip["distanceM"]) == (driver.id, 2000)
+
+
+async def test_offer_reports_work_of_unassigned_driver(dispatch_client, driver, active_trip):
+    await unassign_trip(dispatch_client, active_trip)
+    await upload_fixes(driver, *build_trip_fixes(active_trip, 0, 200))
+    await record_events(driver, active_trip, arrived=0, wait_start=0, on_board=100)
+    await record_event(
+        driver, active_trip, "completed", at=format_time(seconds=200), signatureStatus="unable"
+    )
+
+    [offer] = (await get_dispatch_trip(dispatch_client, active_trip))["offers"]
+
+    assert (offer["waitMinutes"], offer["distanceM"], offer["signatureStatus"]) == (2, 1000, "unable")

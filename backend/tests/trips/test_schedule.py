@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.actions import (
+    accept_offer,
     cancel_trip,
     create_trip,
     get_dispatch_trip,
@@ -10,11 +11,10 @@ from tests.support.actions import (
     parse_error,
     patch_json,
     post_json,
+    record_event,
 )
-from tests.support.builders import (
-    build_trip,
-    format_time,
-)
+from tests.support.builders import build_trip, format_time
+from tests.support.requests import post_decline
 
 
 @pytest.fixture
@@ -72,6 +72,20 @@ async def test_expiry_clears_scheduled_driver_id(dispatch_client, driver, schedu
     assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None
 
 
+async def test_decline_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip):
+    await post_decline(driver, await offer_trip(dispatch_client, driver, scheduled_trip))
+
+    assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None
+
+
+async def test_hand_back_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip):
+    trip = await accept_offer(driver, await offer_trip(dispatch_client, driver, scheduled_trip))
+
+    await record_event(driver, trip, "unassigned", reason="vehicle_fault")
+
+    assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None
+
+
 async def test_offer_to_other_driver_clears_schedule(dispatch_client, driver, other_driver, scheduled_trip):
     await offer_trip(dispatch_client, other_driver, scheduled_trip)
 
@@ -88,7 +102,7 @@ async def test_scheduling_for_unsuitable_vehicle_stores_nothing(dispatch_client,
 
 
 @pytest.mark.parametrize("action", ["deactivate", "erase"])
-async def test_closing_account_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip, action):
+async def test_deactivation_clears_scheduled_driver_id(dispatch_client, driver, scheduled_trip, action):
     await post_json(dispatch_client, f"/dispatch/drivers/{driver.id}/{action}")
 
     assert (await get_dispatch_trip(dispatch_client, scheduled_trip))["scheduledDriverId"] is None

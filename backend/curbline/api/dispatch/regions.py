@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from curbline.api.dependencies import Session
+from curbline.api.dependencies import Pagination, Session
 from curbline.core.database import assign_columns, get_row
-from curbline.core.pagination import Page
+from curbline.core.pagination import Page, fetch_page
 from curbline.drivers.models import Region
 from curbline.drivers.schemas import RegionCodeInput, RegionResponse, RegionUpdate
 
@@ -11,9 +11,9 @@ router = APIRouter(prefix="/regions")
 
 
 @router.get("")
-async def list_regions(session: Session) -> Page[RegionResponse]:
-    regions = await session.scalars(select(Region).order_by(Region.code))
-    return Page[RegionResponse](items=regions.all(), next_cursor=None)
+async def list_regions(page: Pagination, session: Session) -> Page[RegionResponse]:
+    regions, next_cursor = await fetch_page(session, select(Region), [Region.code], page)
+    return Page[RegionResponse](items=regions, next_cursor=next_cursor)
 
 
 @router.patch("/{region_code}")

@@ -14,8 +14,6 @@ from curbline.trips.log.rows import COLUMNS, build_booking_cells, build_outcome_
 from curbline.trips.log.spreadsheet import BYTE_ORDER_MARK, format_csv
 from curbline.trips.models import Trip
 from curbline.trips.offers import load_offers_by_trip_id
-from curbline.trips.responses import get_trip_status
-from curbline.trips.rules import FINISHED_STATUSES
 from curbline.trips.signatures import list_signed_offer_ids
 
 # Formatting a page blocks the event loop, which also serves the drivers.
@@ -23,7 +21,7 @@ EXPORT_PAGE_SIZE = 200
 
 
 def build_date_range_statement(query: TripLogQuery, regions: Iterable[Region]) -> Select[Trip]:
-    """Select the trips whose scheduled pickup is on the dates of `query` in their own region's zone."""
+    """Select the finished trips whose scheduled pickup is on the dates of `query` in their region's zone."""
     local_start = datetime.combine(query.start_date, time.min)
     local_end = datetime.combine(query.end_date, time.max)
     zones = {region.code: ZoneInfo(region.time_zone) for region in regions}
@@ -35,7 +33,7 @@ def build_date_range_statement(query: TripLogQuery, regions: Iterable[Region]) -
     ]
     # The enclosing range bounds the ordered index scan, which the disjunction alone cannot.
     is_in_enclosing_range = Trip.scheduled_pickup_at.between(min(starts.values()), max(ends.values()))
-    return select(Trip).where(is_in_enclosing_range, or_(*region_filters))
+    return select(Trip).where(Trip.is_finished, is_in_enclosing_range, or_(*region_filters))
 
 
 async def load_driver_names(session: AsyncSession, driver_ids: Iterable[str]) -> dict[str, str]:
@@ -46,7 +44,6 @@ async def load_driver_names(session: AsyncSession, driver_ids: Iterable[str]) ->
 async def load_rows(
     session: AsyncSession, trips: Sequence[Trip], regions: Mapping[RegionCode, Region]
 ) -> list[list[object]]:
-    """Return one row for each of `trips` that has finished."""
     trip_ids = [trip.id for trip in trips]
     offers_by_trip_id = await load_offers_by_trip_id(session, trip_ids)
     signed_offer_ids = await list_signed_offer_ids(session, trip_ids)
@@ -56,8 +53,6 @@ async def load_rows(
     rows = []
     for trip in trips:
         offers = offers_by_trip_id[trip.id]
-        if get_trip_status(trip, offers[-1] if offers else None) not in FINISHED_STATUSES:
-            continue
         region = regions[trip.region_code]
         cells = build_booking_cells(trip, region) | build_outcome_cells(trip, offers, region)
         if offer := find_billable_offer(offers):

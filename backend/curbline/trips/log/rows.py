@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from curbline.drivers.models import DistanceUnit, Region
 from curbline.trips.models import Offer, Trip, TripEvent
-from curbline.trips.rules import ACTIVE_STATUSES, get_recorded_status, get_wait_minutes
+from curbline.trips.rules import ACTIVE_STATUSES, get_recorded_status
 
 COLUMNS = (
     *("tripId", "externalReference", "regionCode", "serviceType", "mobilityType", "passengerCount"),
@@ -68,7 +68,7 @@ def build_work_cells(offer: Offer, region: Region) -> Cells:
         "driverId": offer.driver_id,
         "vehicleId": offer.vehicle_id,
         "vehiclePlate": offer.vehicle_plate,
-        "waitMinutes": get_wait_minutes(offer.events, offer.ended_at),
+        "waitMinutes": offer.wait_minutes,
         "signatureStatus": offer.signature_status,
     }
     for event in offer.events:

@@ -4,16 +4,16 @@ from tests.support.actions import get_dispatch_trip
 from tests.support.builders import PASSWORD, build_accept, build_decline, build_shift_end
 
 
-async def post_accept(driver, offer):
-    return await driver.client.post(f"/trips/{offer['id']}/accept", json=build_accept(offer))
+async def post_accept(driver, offer, **fields):
+    return await driver.client.post(f"/trips/{offer['id']}/accept", json=build_accept(offer, **fields))
 
 
-async def post_decline(driver, offer):
-    return await driver.client.post(f"/trips/{offer['id']}/decline", json=build_decline(offer))
+async def post_decline(driver, offer, **fields):
+    return await driver.client.post(f"/trips/{offer['id']}/decline", json=build_decline(offer, **fields))
 
 
-async def post_shift_end(driver, shift):
-    return await driver.client.post(f"/shifts/{shift['id']}/end", json=build_shift_end())
+async def post_shift_end(driver, shift, **fields):
+    return await driver.client.post(f"/shifts/{shift['id']}/end", json=build_shift_end(**fields))
 
 
 async def post_cancellation(dispatch_client, trip):
