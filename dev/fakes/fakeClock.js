@@ -9,9 +9,5 @@ export function createFakeClock(getBaseTimeMs = () => Date.now()) {
     setOffsetMs(nextOffsetMs) {
       offsetMs = nextOffsetMs;
     },
-    /** Moves the clock without firing a timer, as time passes for an Android app in the background. */
-    advanceTime(durationMs) {
-      offsetMs += durationMs;
-    },
   };
 }

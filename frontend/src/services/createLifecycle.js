@@ -35,9 +35,9 @@ export function createLifecycle({
   const loadOnce = shareConcurrentCalls(async () => {
     if (isLoaded) return;
     await Promise.all([
-      clock.load(),
-      links.navigationApp.load(),
-      queueRetention.load(),
+      clock.loadOffset(),
+      links.navigationApp.loadValue(),
+      queueRetention.loadDeactivations(),
       permissions.refreshPermissions(),
     ]);
     await queueRetention.deleteExpiredQueues().catch(logUnexpectedError);
@@ -74,12 +74,12 @@ export function createLifecycle({
     connectivity.setNetworkConnected(isConnected);
     if (isConnected && wasOffline) syncCycle.syncNow();
     // The socket notices a lost network only at its next ping, and a message sent until then would fail.
-    if (!isConnected) realtime.disconnect();
+    if (!isConnected) realtime.closeSocket();
   }
 
   function handleAuthChange() {
     if (auth.isSignedIn()) syncCycle.sendNow();
-    else realtime.disconnect();
+    else realtime.closeSocket();
   }
 
   /** Events emitted while no socket was connected are lost, so each connection refetches. */
@@ -125,7 +125,7 @@ export function createLifecycle({
     ];
   }
 
-  async function start() {
+  async function startServices() {
     if (cleanupFunctions === null) {
       cleanupFunctions = addListeners();
       device.pushChannel.register().catch(logUnexpectedError);
@@ -134,10 +134,10 @@ export function createLifecycle({
   }
 
   /** Ends this instance's timers, listeners, requests and socket. Storage and the native task are untouched. */
-  function stop() {
+  function stopServices() {
     cleanupFunctions?.forEach((runCleanup) => runCleanup());
     sessionClient.closeSession();
-    realtime.disconnect();
+    realtime.closeSocket();
   }
 
   realtime.setListener('connect', handleSocketConnect);
@@ -149,8 +149,8 @@ export function createLifecycle({
   realtime.setListener('account:inactive', () => auth.endSession('inactive'));
 
   return {
-    start,
-    stop,
+    startServices,
+    stopServices,
     handleLocationSamples,
     runSyncCycle: createHandler(syncCycle.runSyncCycle),
   };

@@ -180,8 +180,8 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
   });
 
   return {
-    start: lifecycle.start,
-    stop: lifecycle.stop,
+    start: lifecycle.startServices,
+    stop: lifecycle.stopServices,
     platform: device.platform,
     haptics: device.haptics,
     queryClient,
@@ -197,7 +197,7 @@ export function createServices({ apiUrl, device, httpAdapter, createSocket = io 
     messages,
     links,
     notifications: { addOpenListener: notificationTaps.addOpenListener },
-    sync: { ...pendingUpdates, refresh: syncCycle.refresh, runSyncCycle: lifecycle.runSyncCycle },
+    sync: { ...pendingUpdates, refresh: syncCycle.refreshServerData, runSyncCycle: lifecycle.runSyncCycle },
     tracking: {
       store: tracking.store,
       lastPosition: tracking.lastPosition,

@@ -38,7 +38,7 @@ test('posts nothing while the service shows its notification', async () => {
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
-test("posts a sticky notification when the service's one is gone", async () => {
+test("posts a sticky notification when the service's one is not shown", async () => {
   jest.advanceTimersByTime(60_000);
 
   await showShiftNotification();

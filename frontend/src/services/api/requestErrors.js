@@ -1,6 +1,6 @@
 import { ServiceError } from '../core/errors.js';
 
-// 401 and 403 concern the auth session and 408 and 429 the moment, so the same request can succeed later.
+// 401 and 403 concern the auth session, and 408 and 429 are transient, so the request can succeed later.
 const RETRYABLE_CLIENT_STATUSES = [401, 403, 408, 429];
 
 /** Converts an axios error, which holds tokens and request bodies, to a ServiceError that holds neither. */

@@ -13,7 +13,8 @@ export function createAccountService({ sessionClient, queryStorage, writeQueue, 
   );
 
   async function requestDeletion() {
-    if (!isDeletionQueued.getSnapshot()) await writeQueue.enqueue('deletion_request', { id: createUuid() });
+    if (!isDeletionQueued.getSnapshot())
+      await writeQueue.enqueueItem('deletion_request', { id: createUuid() });
   }
 
   const driverQuery = {

@@ -42,7 +42,7 @@ export function createAuthService({
     await tokenStore.clearTokens().catch(logUnexpectedError);
     await storage.writeValue(STORAGE_KEYS.auth, { driverId: null, signOutReason }).catch(logUnexpectedError);
     store.setSnapshot({ status: 'signedOut', signOutReason });
-    await sessionData.clear();
+    await sessionData.clearData();
   }
 
   async function restoreSession() {
@@ -54,7 +54,7 @@ export function createAuthService({
       return;
     }
     sessionClient.openSession(driverId);
-    await sessionData.load(driverId);
+    await sessionData.loadData(driverId);
     markSignedIn(driverId);
   }
 
@@ -85,7 +85,7 @@ export function createAuthService({
         fetchDriverState(sessionClient),
       ]);
       await queueRetention.cancelRetention(driverId);
-      await sessionData.initialize(driver, driverState);
+      await sessionData.initializeData(driver, driverState);
       await storage.writeValue(STORAGE_KEYS.auth, { driverId, signOutReason: null });
     } catch (error) {
       sessionClient.closeSession();

@@ -14,39 +14,44 @@ export function createSessionData({
   fixRecorder,
   tracking,
 }) {
-  async function load(driverId) {
-    await Promise.all(queues.map((queue) => queue.open(driverId)));
+  async function loadData(driverId) {
+    await Promise.all(queues.map((queue) => queue.openQueue(driverId)));
     await Promise.all([
-      serverState.load(),
-      queryStorage.load(),
-      messages.readMessageIds.load(),
-      fixRecorder.load(),
+      serverState.loadDocument(),
+      queryStorage.loadQueries(),
+      messages.readMessageIds.loadValue(),
+      fixRecorder.loadFixes(),
     ]);
     offerExpiry.dismissOverdueOffer();
     // Last, because the stored shift id starts tracking as soon as it matches the open shift.
-    await tracking.load();
+    await tracking.loadTrackingShiftId();
   }
 
-  async function initialize(driver, driverState) {
+  async function initializeData(driver, driverState) {
     // An interrupted sign-out can leave the previous driver's keys.
     await storage.removeByPrefix(SESSION_KEY_PREFIX);
-    await load(driver.id);
+    await loadData(driver.id);
     await account.saveDriver(driver);
     await serverState.saveDocument(driverState);
   }
 
   /** Unsent queue items stay in storage for the driver's next sign-in. Never rejects. */
-  async function clear() {
+  async function clearData() {
     const steps = [
-      ...queues.map((queue) => queue.close()),
-      serverState.clear(),
+      ...queues.map((queue) => queue.closeQueue()),
+      serverState.clearDocument(),
       messages.readMessageIds.clearValue(),
-      fixRecorder.clear(),
+      fixRecorder.clearFixes(),
     ];
     await Promise.all(steps.map((step) => step.catch(logUnexpectedError)));
     queryStorage.queryClient.clear();
     await storage.removeByPrefix(SESSION_KEY_PREFIX).catch(logUnexpectedError);
   }
 
-  return { isStored: () => queryStorage.isQueryStored(QUERY_KEYS.driver), load, initialize, clear };
+  return {
+    isStored: () => queryStorage.isQueryStored(QUERY_KEYS.driver),
+    loadData,
+    initializeData,
+    clearData,
+  };
 }

@@ -24,7 +24,7 @@ export function createRefresher({ clock, fetchResource }) {
 
   function requestRefresh() {
     isStale = true;
-    retryDeadline.expire();
+    retryDeadline.setDelay(0);
     return refreshIfDue();
   }
 

@@ -9,28 +9,27 @@ export function getRetryDelayMs(failureCount) {
 
 /**
  * Returns a deadline that its owner polls, because Android stops JavaScript timers in the background.
- * It is due until it is scheduled.
+ * It is due until a delay is set.
  */
 export function createDeadline(clock) {
   let scheduledAtMs = 0;
   let dueAtMs = 0;
   let failureCount = 0;
 
-  function schedule(delayMs) {
+  function setDelay(delayMs) {
     scheduledAtMs = clock.getDeviceNowMs();
     dueAtMs = scheduledAtMs + delayMs;
   }
 
   return {
-    schedule,
+    setDelay,
     scheduleRetry() {
-      schedule(getRetryDelayMs(failureCount));
+      setDelay(getRetryDelayMs(failureCount));
       failureCount += 1;
     },
     resetBackoff() {
       failureCount = 0;
     },
-    expire: () => schedule(0),
     isDue() {
       const nowMs = clock.getDeviceNowMs();
       // A clock that was set back must not postpone the deadline.

@@ -48,11 +48,11 @@ export function createQueue({ name, storage, clock, sendItem, onItemFailed, onIt
   }
 
   /** Sends until the queue is empty or a retry is scheduled. Never rejects. */
-  const flush = shareConcurrentCalls(async () => {
+  const flushQueue = shareConcurrentCalls(async () => {
     if (!findNextItem()) return;
     try {
       for (let item = await claimNextItem(); item; item = await claimNextItem()) {
-        flushDeadline.schedule(item.type === 'fixes' ? FIX_FLUSH_INTERVAL_MS : 0);
+        flushDeadline.setDelay(item.type === 'fixes' ? FIX_FLUSH_INTERVAL_MS : 0);
         await deliverItem(item);
         flushDeadline.resetBackoff();
       }
@@ -64,16 +64,16 @@ export function createQueue({ name, storage, clock, sendItem, onItemFailed, onIt
   });
 
   async function flushIfDue() {
-    if (flushDeadline.isDue()) await flush();
+    if (flushDeadline.isDue()) await flushQueue();
   }
 
   function flushNow() {
-    flushDeadline.expire();
-    return flush();
+    flushDeadline.setDelay(0);
+    return flushQueue();
   }
 
   /** Resolves when the item is stored, and sends it without making the caller wait. */
-  async function enqueue(type, payload) {
+  async function enqueueItem(type, payload) {
     await runSerially(() => queueStorage.appendItem(type, payload, clock.getTimestamp()));
     flushNow();
   }
@@ -108,10 +108,10 @@ export function createQueue({ name, storage, clock, sendItem, onItemFailed, onIt
 
   return {
     items,
-    open: (driverId) => runSerially(() => queueStorage.open(driverId)),
-    close: () => runSerially(queueStorage.close),
+    openQueue: (driverId) => runSerially(() => queueStorage.openQueue(driverId)),
+    closeQueue: () => runSerially(queueStorage.closeQueue),
     loadBacklog,
-    enqueue,
+    enqueueItem,
     enqueueFix,
     flushIfDue,
     flushNow,

@@ -32,5 +32,5 @@ export function createQueueRetention({ storage, clock, files }) {
     }
   }
 
-  return { load: deactivations.load, startRetention, cancelRetention, deleteExpiredQueues };
+  return { loadDeactivations: deactivations.loadValue, startRetention, cancelRetention, deleteExpiredQueues };
 }

@@ -22,7 +22,7 @@ export function createQueueStorage({ name, storage }) {
   }
 
   /** Leaves older fix batches unread, so that start-up time does not grow with a backlog. */
-  async function open(driverId) {
+  async function openQueue(driverId) {
     const driverKeyPrefix = `${getQueueKeyPrefix(driverId)}${name}/`;
     const keys = await storage.listKeys(driverKeyPrefix);
     const queueItems = keys.map(buildUnloadedItem);
@@ -35,7 +35,7 @@ export function createQueueStorage({ name, storage }) {
     items.setSnapshot(openedItems);
   }
 
-  function close() {
+  function closeQueue() {
     keyPrefix = null;
     items.setSnapshot([]);
   }
@@ -81,5 +81,5 @@ export function createQueueStorage({ name, storage }) {
     return item;
   }
 
-  return { items, open, close, loadNextChunk, appendItem, updateItem, removeItem };
+  return { items, openQueue, closeQueue, loadNextChunk, appendItem, updateItem, removeItem };
 }

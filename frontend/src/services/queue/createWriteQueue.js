@@ -8,7 +8,7 @@ import { QUERY_KEYS } from '../storage/queryKeys.js';
 import { createQueue } from './createQueue.js';
 import { isWaiting } from './queueItems.js';
 
-// These fixes are real work, after a failed shift start or a clock that was set forward. Their batch is kept
+// Valid fixes get these codes after a failed shift start or a clock that was set forward. Their batch is kept
 // as failed so that the driver is told.
 const BATCH_FAILURE_CODES = ['unknown-shift', 'future-dated'];
 

@@ -80,7 +80,7 @@ export function createMessageService({
     if (!error) return receiveMessage(message);
     if (error.code === 'account-inactive') await onSessionRevoked('inactive');
     // The next handshake refreshes the token or ends the auth session.
-    if (error.code === 'invalid-token') realtime.disconnect();
+    if (error.code === 'invalid-token') realtime.closeSocket();
     throw new ServiceError(error.code, error.message, {
       isPermanent: !RETRYABLE_ACK_CODES.includes(error.code),
     });
@@ -115,7 +115,7 @@ export function createMessageService({
     if (isChannelReadOnly({ channel, offerId })) {
       throw new ServiceError('thread-read-only', `The trip of offerId '${offerId}' is not active`);
     }
-    await queue.enqueue('message', {
+    await queue.enqueueItem('message', {
       id: createUuid(),
       tripId,
       offerId,

@@ -22,7 +22,7 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
     await listenersByEvent.get(event)(payload);
   }
 
-  function disconnect() {
+  function closeSocket() {
     socket?.off();
     socket?.disconnect();
     socket = null;
@@ -30,7 +30,7 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
   }
 
   function scheduleReconnect() {
-    disconnect();
+    closeSocket();
     connectDeadline.scheduleRetry();
   }
 
@@ -42,8 +42,8 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
 
   const connectIfDue = shareConcurrentCalls(async () => {
     if (isConnected() || !connectDeadline.isDue()) return;
-    disconnect();
-    connectDeadline.schedule(CONNECT_TIMEOUT_MS);
+    closeSocket();
+    connectDeadline.setDelay(CONNECT_TIMEOUT_MS);
     const token = await sessionClient.getAccessToken();
     socket = createSocket(apiUrl, {
       auth: { token },
@@ -64,7 +64,7 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
   async function emitWithAck(event, payload) {
     if (!isConnected())
       throw new ServiceError('network-unavailable', `No socket is connected for '${event}'`);
-    ackDeadline.schedule(ACK_TIMEOUT_MS);
+    ackDeadline.setDelay(ACK_TIMEOUT_MS);
     try {
       return await new Promise((resolve, reject) => {
         rejectPendingAck = reject;
@@ -83,8 +83,8 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
     if (rejectPendingAck === null || !ackDeadline.isDue()) return;
     const isPermanent = !connectivity.store.getSnapshot().isOffline;
     rejectPendingAck(new ServiceError('ack-timeout', `No ack within ${ACK_TIMEOUT_MS} ms`, { isPermanent }));
-    disconnect();
-    connectDeadline.expire();
+    closeSocket();
+    connectDeadline.setDelay(0);
   }
 
   return {
@@ -93,9 +93,9 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
     connectIfDue,
     /** Ends the wait between attempts. An attempt in progress keeps its timeout. */
     skipBackoff() {
-      if (socket === null) connectDeadline.expire();
+      if (socket === null) connectDeadline.setDelay(0);
     },
-    disconnect,
+    closeSocket,
     emitIfConnected(event, payload) {
       if (isConnected()) socket.emit(event, payload);
     },

@@ -6,7 +6,7 @@ export function createPersistedStore({ storage, key, initialValue }) {
   const store = createStore(initialValue);
   const runSerially = createSerialExecutor();
 
-  function load() {
+  function loadValue() {
     return runSerially(async () => store.setSnapshot((await storage.readValue(key)) ?? initialValue));
   }
 
@@ -27,5 +27,5 @@ export function createPersistedStore({ storage, key, initialValue }) {
     });
   }
 
-  return { getSnapshot: store.getSnapshot, subscribe: store.subscribe, load, updateValue, clearValue };
+  return { getSnapshot: store.getSnapshot, subscribe: store.subscribe, loadValue, updateValue, clearValue };
 }

@@ -42,7 +42,7 @@ export function createQueryStorage({ storage }) {
     return persistQuery(queryKey);
   }
 
-  async function load() {
+  async function loadQueries() {
     const entries = await storage.readValues(await storage.listKeys(QUERY_KEY_PREFIX));
     for (const entry of entries.values()) {
       if (entry) queryClient.setQueryData(entry.queryKey, entry.data, { updatedAt: entry.updatedAt });
@@ -56,5 +56,5 @@ export function createQueryStorage({ storage }) {
 
   const isQueryStored = async (queryKey) => (await storage.readValue(getStorageKey(queryKey))) !== null;
 
-  return { queryClient, saveQueryData, isQueryStored, load };
+  return { queryClient, saveQueryData, isQueryStored, loadQueries };
 }

@@ -64,7 +64,7 @@ export function createClock({ deviceClock, storage }) {
     getDeviceNowMs,
     getSampleOffsetMs,
     recordServerTime,
-    async load() {
+    async loadOffset() {
       offsetMs = (await storage.readValue(STORAGE_KEYS.clockOffsetMs)) ?? 0;
     },
   };

@@ -9,7 +9,7 @@ export function createConnectivity({ clock }) {
   const probeDeadline = createDeadline(clock);
 
   function setServerReachable(isServerReachable) {
-    probeDeadline.schedule(PROBE_INTERVAL_MS);
+    probeDeadline.setDelay(PROBE_INTERVAL_MS);
     // A response also proves the network, whose return NetInfo does not always report.
     signals.mergeSnapshot(
       isServerReachable ? { isServerReachable, isNetworkConnected: true } : { isServerReachable },
@@ -17,7 +17,7 @@ export function createConnectivity({ clock }) {
   }
 
   function setNetworkConnected(isNetworkConnected) {
-    if (isNetworkConnected) probeDeadline.expire();
+    if (isNetworkConnected) probeDeadline.setDelay(0);
     signals.mergeSnapshot({ isNetworkConnected });
   }
 

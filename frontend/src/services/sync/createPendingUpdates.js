@@ -17,7 +17,7 @@ function buildRow(item, count) {
 
 const isWaitingBatch = (item) => item.type === 'fixes' && isWaiting(item);
 
-/** Returns one row per item, except that the first waiting fix batch stands for all of them. */
+/** Returns one row per item, except that the first waiting fix batch represents all of them. */
 function buildRows(items) {
   const waitingBatches = items.filter(isWaitingBatch);
   return items

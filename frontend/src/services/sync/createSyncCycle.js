@@ -60,7 +60,7 @@ export function createSyncCycle({
     await Promise.all([sendNow(), serverState.requestRefresh()]);
   }
 
-  async function refresh() {
+  async function refreshServerData() {
     await Promise.all([
       syncNow(),
       messages.requestRefresh(),
@@ -74,5 +74,5 @@ export function createSyncCycle({
     queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle', predicate: hasFailed });
   });
 
-  return { runSyncCycle, sendNow, syncNow, refresh };
+  return { runSyncCycle, sendNow, syncNow, refreshServerData };
 }

@@ -64,15 +64,15 @@ export function createFixRecorder({ storage, clock, writeQueue, driverState, cre
     }
   }
 
-  async function load() {
-    await Promise.all([lastFix.load(), inaccurateFixes.load()]);
+  async function loadFixes() {
+    await Promise.all([lastFix.loadValue(), inaccurateFixes.loadValue()]);
     latestPosition.setSnapshot(lastFix.getSnapshot());
   }
 
-  async function clear() {
+  async function clearFixes() {
     latestPosition.setSnapshot(null);
     await Promise.all([lastFix.clearValue(), inaccurateFixes.clearValue()]);
   }
 
-  return { lastFix, latestPosition, recordSample, load, clear };
+  return { lastFix, latestPosition, recordSample, loadFixes, clearFixes };
 }

@@ -32,8 +32,8 @@ export function createHeartbeat({
   async function sendIfDue() {
     const { shift } = driverState.getSnapshot();
     if (shift === null || !isDue()) return;
-    regularDeadline.schedule(HEARTBEAT_INTERVAL_MS);
-    fallbackDeadline.schedule(FALLBACK_INTERVAL_MS);
+    regularDeadline.setDelay(HEARTBEAT_INTERVAL_MS);
+    fallbackDeadline.setDelay(FALLBACK_INTERVAL_MS);
     wasLastDelivered = false;
     // The platforms emit no event when a permission changes or the notification is dismissed.
     await permissions.refreshPermissions();

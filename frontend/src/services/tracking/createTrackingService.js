@@ -76,8 +76,8 @@ export function createTrackingService({ device, storage, clock, driverState, per
     }
   }
 
-  async function load() {
-    await storedShiftId.load();
+  async function loadTrackingShiftId() {
+    await storedShiftId.loadValue();
     flags.mergeSnapshot({ wasResumed: trackedShiftId.getSnapshot() !== null });
   }
 
@@ -89,7 +89,7 @@ export function createTrackingService({ device, storage, clock, driverState, per
   return {
     store,
     lastPosition: createDerivedStore([trackedShiftId, latestPosition, lastFix], buildLastPosition),
-    load,
+    loadTrackingShiftId,
     setTrackingShiftId: (shiftId) => storedShiftId.updateValue(() => shiftId),
     stopTrackingBefore,
     reconcileTracking: updates.reconcileTracking,

@@ -23,12 +23,12 @@ export function createShiftService({
     const shiftId = shift?.id ?? createUuid();
     // The id has no effect until its shift is stored, so a failure between the two writes tracks nothing.
     await tracking.setTrackingShiftId(shiftId);
-    if (!shift) await writeQueue.enqueue('shift_start', { id: shiftId, startedAt: clock.getTimestamp() });
+    if (!shift) await writeQueue.enqueueItem('shift_start', { id: shiftId, startedAt: clock.getTimestamp() });
     await tracking.reconcileTracking();
   }
 
   function enqueueShiftEnd(shift) {
-    return writeQueue.enqueue('shift_end', {
+    return writeQueue.enqueueItem('shift_end', {
       id: createUuid(),
       shiftId: shift.id,
       endedAt: clock.getTimestamp(),

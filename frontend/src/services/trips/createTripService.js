@@ -44,14 +44,14 @@ export function createTripService({
     try {
       await serverState.saveDocument(await postAcceptance(sessionClient, lastAcceptance));
     } catch (error) {
-      // The offer may be gone, or accepted with only the response lost.
+      // The offer may be expired, withdrawn, or accepted with only the response lost.
       serverState.requestRefresh();
       throw error;
     }
   }
 
   function enqueueDecline(offer, reason) {
-    return writeQueue.enqueue('decline', { ...buildTripWrite(offer), reason });
+    return writeQueue.enqueueItem('decline', { ...buildTripWrite(offer), reason });
   }
 
   /** Includes an offer whose countdown has ended: the server may hold it as accepted, with the response lost. */
@@ -73,7 +73,7 @@ export function createTripService({
       throw new ServiceError('storage-failed', `Saving file '${fileName}' failed`, { cause });
     });
     try {
-      await uploadQueue.enqueue('signature', { id, tripId: trip.id, offerId: trip.offerId, fileName });
+      await uploadQueue.enqueueItem('signature', { id, tripId: trip.id, offerId: trip.offerId, fileName });
     } catch (error) {
       await files.deleteFile(fileName);
       throw error;
@@ -96,7 +96,7 @@ export function createTripService({
     const event = { ...buildTripWrite(trip), ...getRecentCoordinates(), type, reason, signatureStatus };
     // The image is stored first, so that a restart cannot leave a signed trip without one.
     if (signatureUri) await enqueueSignature(trip, signatureUri);
-    await writeQueue.enqueue('trip_event', event);
+    await writeQueue.enqueueItem('trip_event', event);
   }
 
   return {

@@ -51,7 +51,7 @@ export function createHarness(deviceOptions = {}) {
   const emitSamples = (samples) => runAction(() => device.location.emitSamples(samples));
 
   /** Delivers each sample on its own, at its timestamp. */
-  async function playSamples(samples) {
+  async function emitSampleSequence(samples) {
     for (const sample of samples) {
       nowMs = sample.timestampMs;
       await emitSamples([sample]);
@@ -89,7 +89,7 @@ export function createHarness(deviceOptions = {}) {
     advanceTime,
     emitSamples,
     emitSample: (sample = {}) => emitSamples([sample]),
-    playSamples,
+    emitSampleSequence,
     setNetworkConnected,
     setAppState: (appState) => runAction(() => device.appState.setState(appState)),
     offerTrip: (fields) => runAction(() => server.offerTrip(fields)),

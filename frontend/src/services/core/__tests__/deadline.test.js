@@ -25,7 +25,7 @@ test.each([
     .mockReturnValue(5_000 + elapsedMs);
   const deadline = createDeadline({ getDeviceNowMs });
 
-  deadline.schedule(1_000);
+  deadline.setDelay(1_000);
 
   expect(deadline.isDue()).toBe(expected);
 });

@@ -87,7 +87,7 @@ test('counts each waiting fix, event and message', async () => {
   const harness = await startOnTrip();
   await harness.setNetworkConnected(false);
 
-  await harness.playSamples([{ timestampMs: START_TIME_MS }, { timestampMs: START_TIME_MS + 15_000 }]);
+  await harness.emitSampleSequence([{ timestampMs: START_TIME_MS }, { timestampMs: START_TIME_MS + 15_000 }]);
   await harness.recordEvent('arrived');
   await harness.sendMessage('Arrived');
 
@@ -100,7 +100,7 @@ test('lists all waiting fix batches as one row', async () => {
 
   await harness.emitSample();
   await harness.recordEvent('arrived');
-  await harness.playSamples([{ timestampMs: START_TIME_MS + 15_000 }]);
+  await harness.emitSampleSequence([{ timestampMs: START_TIME_MS + 15_000 }]);
 
   expect(harness.getPendingUpdates()).toMatchObject([
     { type: 'fixes', count: 2 },

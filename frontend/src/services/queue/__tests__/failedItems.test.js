@@ -52,7 +52,7 @@ describe.each([
     expect(harness.getPendingUpdates()).toMatchObject([{ isFailed: true, errorCode: expectedErrorCode }]);
   });
 
-  test('is gone after it is dismissed', async () => {
+  test('is removed when it is dismissed', async () => {
     const harness = await startHarness();
 
     await harness.services.sync.dismissUpdate(harness.getPendingUpdates()[0].key);

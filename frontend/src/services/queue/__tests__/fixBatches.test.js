@@ -67,7 +67,7 @@ test.each([
   const harness = await startOnTrip();
   await harness.emitSample();
 
-  await harness.playSamples([{ timestampMs: START_TIME_MS + elapsedMs, ...buildPosition(100) }]);
+  await harness.emitSampleSequence([{ timestampMs: START_TIME_MS + elapsedMs, ...buildPosition(100) }]);
 
   expect(harness.server.getRequests('POST /locations')).toHaveLength(expectedCount);
 });
@@ -77,7 +77,7 @@ test('a fix recorded while its batch is in flight is not lost', async () => {
   const releaseResponse = harness.server.holdNextResponse('POST /locations');
   const firstDelivery = harness.emitSample();
   await waitForIdle();
-  const secondDelivery = harness.playSamples([{ timestampMs: START_TIME_MS + 15_000 }]);
+  const secondDelivery = harness.emitSampleSequence([{ timestampMs: START_TIME_MS + 15_000 }]);
   await waitForIdle();
 
   releaseResponse();

@@ -13,7 +13,7 @@ async function restoreFullCache() {
     ),
   );
   const restartedStorage = createQueryStorage({ storage });
-  await restartedStorage.load();
+  await restartedStorage.loadQueries();
   return restartedStorage.queryClient;
 }
 

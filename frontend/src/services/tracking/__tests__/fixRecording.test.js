@@ -19,7 +19,7 @@ test.each([
 ])('parked for 180 s while %s records %i fixes', async (_description, expectedFixCount, startHarness) => {
   const harness = await startHarness();
 
-  await harness.playSamples(buildSamples({ count: 37, intervalMs: 5_000 }));
+  await harness.emitSampleSequence(buildSamples({ count: 37, intervalMs: 5_000 }));
 
   expect(harness.server.account.fixes).toHaveLength(expectedFixCount);
 });
@@ -27,7 +27,7 @@ test.each([
 test('discards 0/0 and unknown accuracy, and stores unknown speed and heading as null', async () => {
   const harness = await startOnTrip();
 
-  await harness.playSamples([
+  await harness.emitSampleSequence([
     { timestampMs: START_TIME_MS, lat: 0, lng: 0 },
     { timestampMs: START_TIME_MS + 20_000, ...buildPosition(0), speedMps: -1, headingDeg: -1 },
     { timestampMs: START_TIME_MS + 40_000, ...buildPosition(800), accuracyM: -1 },
@@ -67,7 +67,7 @@ test('a fix worse than 100 m is not queued', async () => {
 test('an inaccurate fix does not move the sampling baseline', async () => {
   const harness = await startOnShift();
 
-  await harness.playSamples([
+  await harness.emitSampleSequence([
     { timestampMs: START_TIME_MS, accuracyM: 101 },
     { timestampMs: START_TIME_MS + 1_000, accuracyM: 100 },
   ]);
@@ -78,7 +78,7 @@ test('an inaccurate fix does not move the sampling baseline', async () => {
 test('keeps the latest 200 inaccurate fixes', async () => {
   const harness = await startOnShift();
 
-  await harness.playSamples(buildSamples({ count: 201, intervalMs: 1_000, accuracyM: 500 }));
+  await harness.emitSampleSequence(buildSamples({ count: 201, intervalMs: 1_000, accuracyM: 500 }));
 
   expect(readInaccurateFixes(harness)).toHaveLength(200);
   expect(readInaccurateFixes(harness)[0].at).toBe(formatTimestamp(START_TIME_MS + 1_000));
@@ -104,7 +104,7 @@ test('records every sample of a delivery that is out of order', async () => {
 
 test('the last position never moves back in time', async () => {
   const harness = await startOnShift();
-  await harness.playSamples([{ timestampMs: START_TIME_MS + 10_000, ...buildPosition(800) }]);
+  await harness.emitSampleSequence([{ timestampMs: START_TIME_MS + 10_000, ...buildPosition(800) }]);
 
   await harness.emitSample({ timestampMs: START_TIME_MS, ...buildPosition(0) });
 
@@ -116,7 +116,7 @@ test('the sampling baseline survives a restart', async () => {
   await harness.emitSample();
   await harness.startApp();
 
-  await harness.playSamples([{ timestampMs: START_TIME_MS + 30_000 }]);
+  await harness.emitSampleSequence([{ timestampMs: START_TIME_MS + 30_000 }]);
 
   expect(harness.server.account.fixes).toHaveLength(1);
 });
