@@ -6,6 +6,9 @@ const PROBE_INTERVAL_MS = 5_000;
 /** The app is offline when the phone reports no network or the last request did not reach the API. */
 export function createConnectivity({ clock }) {
   const signals = createStore({ isNetworkConnected: true, isServerReachable: true });
+  const store = createDerivedStore([signals], ({ isNetworkConnected, isServerReachable }) => ({
+    isOffline: !isNetworkConnected || !isServerReachable,
+  }));
   const probeDeadline = createDeadline(clock);
 
   function setServerReachable(isServerReachable) {
@@ -22,11 +25,9 @@ export function createConnectivity({ clock }) {
   }
 
   return {
-    store: createDerivedStore([signals], ({ isNetworkConnected, isServerReachable }) => ({
-      isOffline: !isNetworkConnected || !isServerReachable,
-    })),
+    store,
     setServerReachable,
     setNetworkConnected,
-    isProbeDue: () => !signals.getSnapshot().isServerReachable && probeDeadline.isDue(),
+    isProbeDue: () => store.getSnapshot().isOffline && probeDeadline.isDue(),
   };
 }

@@ -34,6 +34,14 @@ test('a 401 that arrives after the refresh causes no second one', async () => {
   expect(harness.server.getRequests('POST /auth/refresh')).toHaveLength(1);
 });
 
+test('a refresh whose response was lost succeeds with the same token', async () => {
+  const harness = await startWithExpiredToken();
+  harness.server.dropNextResponse('POST /auth/refresh');
+  await expect(fetchDriver(harness)).rejects.toMatchObject({ code: 'network-unavailable' });
+
+  await expect(fetchDriver(harness)).resolves.toMatchObject({ id: 'D-1' });
+});
+
 test('does not use new tokens that could not be stored', async () => {
   const harness = await startWithExpiredToken();
   harness.device.secureStore.failNextCall('setItem');

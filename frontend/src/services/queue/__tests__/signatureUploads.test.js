@@ -73,3 +73,14 @@ test('an image whose upload cannot be queued does not stay on the phone', async 
 
   expect(harness.device.files.entries.size).toBe(0);
 });
+
+test("a deactivated driver's unsent image is deleted at a start 31 days later", async () => {
+  const harness = await startSignedOffline();
+  harness.server.deactivateDriver();
+  await harness.setNetworkConnected(true);
+  harness.advanceClock(31 * 24 * 60 * 60_000);
+
+  await harness.startApp();
+
+  expect(harness.device.files.entries.size).toBe(0);
+});

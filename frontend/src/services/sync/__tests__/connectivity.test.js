@@ -35,3 +35,13 @@ test('a response ends the offline state although the phone still reports no netw
 
   expect(isOffline(harness)).toBe(false);
 });
+
+test('a probe ends the offline state while signed out, although the phone still reports no network', async () => {
+  const harness = await startSignedOut();
+  await harness.setNetworkConnected(false);
+  harness.server.setReachable(true);
+
+  await harness.advanceTime(5_000);
+
+  expect(isOffline(harness)).toBe(false);
+});

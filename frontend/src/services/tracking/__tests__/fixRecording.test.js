@@ -148,19 +148,36 @@ test('with frozen timers, one delivery of 21 samples sends 21 fixes and one hear
   expect(harness.server.account.heartbeats).toHaveLength(1);
 });
 
-test('a fix delivered while the secure store throws is uploaded by the next cycle', async () => {
-  const harness = await startOnShift();
-  await harness.setAppState('background');
-  harness.device.secureStore.setCallInterceptor(() => Promise.reject(new Error('The keychain is locked')));
-  await harness.startApp();
-  await harness.emitSample();
-  expect(harness.getSyncStatus().waitingCount).toBe(1);
-  harness.device.secureStore.setCallInterceptor(null);
+describe('a background delivery while the secure store throws', () => {
+  async function deliverWithSecureStoreError() {
+    const harness = await startOnShift();
+    await harness.setAppState('background');
+    harness.device.secureStore.setCallInterceptor(() => Promise.reject(new Error('The keychain is locked')));
+    await harness.startApp();
+    await harness.emitSample();
+    harness.device.secureStore.setCallInterceptor(null);
+    return harness;
+  }
 
-  await harness.advanceTime(MAX_RETRY_DELAY_MS);
+  test('queues the fix', async () => {
+    const harness = await deliverWithSecureStoreError();
 
-  expect(harness.getAuth().status).toBe('signedIn');
-  expect(harness.server.account.fixes).toHaveLength(1);
+    expect(harness.getSyncStatus().waitingCount).toBe(1);
+  });
+
+  test('keeps the driver signed in', async () => {
+    const harness = await deliverWithSecureStoreError();
+
+    expect(harness.getAuth().status).toBe('signedIn');
+  });
+
+  test('is uploaded by the next cycle', async () => {
+    const harness = await deliverWithSecureStoreError();
+
+    await harness.advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(harness.server.account.fixes).toHaveLength(1);
+  });
 });
 
 test('one secure store error in the delivery that starts the app loses neither the fix nor the session', async () => {
