@@ -35,6 +35,36 @@ def get_gap_seconds(first: TrackPoint, second: TrackPoint) -> float:
     return abs((second.at - first.at).total_seconds())
 
 
+def get_drift_radius_m(first_accuracy_m: float, second_accuracy_m: float) -> float:
+    return max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * (first_accuracy_m + second_accuracy_m))
+
+
+def is_same_position(first: TrackPoint, second: TrackPoint) -> bool:
+    return get_distance_m(first, second) <= get_drift_radius_m(first.accuracy_m, second.accuracy_m)
+
+
+def has_driving_speed(point: TrackPoint) -> bool:
+    return (point.speed_mps or 0) > MAX_DRIFT_SPEED_MPS
+
+
+def group_by_position(points: Sequence[TrackPoint]) -> list[list[TrackPoint]]:
+    """Split `points` into runs that stay within the drift radius of their first point."""
+    groups: list[list[TrackPoint]] = []
+    for point in points:
+        if groups and is_same_position(groups[-1][0], point):
+            groups[-1].append(point)
+        else:
+            groups.append([point])
+    return groups
+
+
+def is_standing_jump(previous: TrackPoint, group: Sequence[TrackPoint], following: TrackPoint) -> bool:
+    """Return whether the vehicle stood at one position just before and just after `group`."""
+    gap_seconds = max(get_gap_seconds(previous, group[0]), get_gap_seconds(group[-1], following))
+    is_standing = not has_driving_speed(previous) and not has_driving_speed(following)
+    return is_standing and gap_seconds <= MAX_SAMPLING_GAP_SECONDS and is_same_position(previous, following)
+
+
 def is_interior_jump(previous: TrackPoint, point: TrackPoint, following: TrackPoint) -> bool:
     """Return whether neither the neighbors' positions nor their speeds explain a detour through `point`."""
     speed_mps = max(previous.speed_mps or 0, following.speed_mps or 0)
@@ -55,12 +85,16 @@ def is_endpoint_jump(point: TrackPoint, neighbor: TrackPoint, next_neighbor: Tra
 
 
 def remove_jumps(points: Sequence[TrackPoint]) -> list[TrackPoint]:
-    interior_jumps = {
+    jumps = {
         point
         for previous, point, following in zip(points, points[1:], points[2:], strict=False)
         if is_interior_jump(previous, point, following)
     }
-    track = [point for point in points if point not in interior_jumps]
+    groups = group_by_position(points)
+    for previous_group, group, following_group in zip(groups, groups[1:], groups[2:], strict=False):
+        if is_standing_jump(previous_group[-1], group, following_group[0]):
+            jumps.update(group)
+    track = [point for point in points if point not in jumps]
     if len(track) >= 3 and is_endpoint_jump(track[0], track[1], track[2]):
         del track[0]
     if len(track) >= 3 and is_endpoint_jump(track[-1], track[-2], track[-3]):
@@ -68,18 +102,11 @@ def remove_jumps(points: Sequence[TrackPoint]) -> list[TrackPoint]:
     return track
 
 
-def get_drift_radius_m(first_accuracy_m: float, second_accuracy_m: float) -> float:
-    return max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * (first_accuracy_m + second_accuracy_m))
-
-
 def is_moving(track: Sequence[TrackPoint], index: int) -> bool:
     """Return whether the point at `index` has a speed that a neighbor outside its drift radius confirms."""
     point = track[index]
     neighbors = track[max(0, index - NEIGHBOR_COUNT_PER_SIDE) : index + NEIGHBOR_COUNT_PER_SIDE + 1]
-    return (point.speed_mps or 0) > MAX_DRIFT_SPEED_MPS and any(
-        get_distance_m(point, neighbor) > get_drift_radius_m(point.accuracy_m, neighbor.accuracy_m)
-        for neighbor in neighbors
-    )
+    return has_driving_speed(point) and not all(is_same_position(point, neighbor) for neighbor in neighbors)
 
 
 def measure_driven_distance_m(points: Sequence[TrackPoint]) -> float:

@@ -102,3 +102,18 @@ def test_jump_while_driving_adds_nothing(convert_points, jump_m):
     points = convert_points(add_jump(generate_drive(("north", 20, 300)), 149, jump_m))
 
     assert measure_sampled_distance_m(points) == pytest.approx(6000, abs=1)
+
+
+@pytest.mark.parametrize("jump_m", [100, 400, 50_000])
+@pytest.mark.parametrize("duration_seconds", [20, 120])
+def test_jump_of_several_fixes_while_parked_adds_nothing(duration_seconds, jump_m):
+    points = add_jump(generate_drive(("north", 0, 300)), 100, jump_m, duration_seconds)
+
+    assert measure_sampled_distance_m(points) == 0
+
+
+def test_round_trip_between_two_stops_counts():
+    stop = ("north", 0, 60)
+    points = generate_drive(stop, ("north", 11, 50), stop, ("south", 11, 50), stop)
+
+    assert measure_sampled_distance_m(points) == pytest.approx(1100, abs=1)

@@ -49,10 +49,11 @@ def generate_parked_hour(seed, error_m, accuracy_m, correlation_seconds, max_spe
     return points
 
 
-def add_jump(points, index, east_m):
+def add_jump(points, index, east_m, duration_seconds=1):
     lng_offset = build_position(east_m=east_m)["lng"] - build_position()["lng"]
-    jump = points[index]._replace(lng=points[index].lng + lng_offset)
-    return [*points[:index], jump, *points[index + 1 :]]
+    stop_index = index + duration_seconds
+    jump = [point._replace(lng=point.lng + lng_offset) for point in points[index:stop_index]]
+    return [*points[:index], *jump, *points[stop_index:]]
 
 
 def remove_speeds(points):
