@@ -41,7 +41,7 @@ def test_only_error_status_during_the_faults_is_503(scenario_result):
 async def test_socket_works_again(fleet, api_index):
     socket = await fleet.drivers[api_index].socket.wait_for_connection()
 
-    assert await socket.send_event("presence", {"appState": "active"}) == {}
+    assert "stateVersion" in await socket.send_event("presence", {"appState": "active"})
 
 
 def test_recovered_listener_makes_the_sockets_of_a_surviving_process_reconnect(fleet):

@@ -6,14 +6,15 @@ They call `get_context` directly, because FastAPI resolves each nested dependenc
 from collections import Counter
 from collections.abc import AsyncIterator
 from datetime import datetime
-from typing import Annotated, NamedTuple
+from typing import Annotated
 
 from fastapi import Depends, Query, Request
 from fastapi.security import APIKeyHeader, HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.api_keys import authenticate_api_key
-from curbline.auth.service import Account, authenticate_token, lock_authenticated_account
+from curbline.auth.service import authenticate_token, validate_auth_session
+from curbline.auth.tokens import TokenClaims, decode_token, validate_claims
 from curbline.core.context import AppContext
 from curbline.core.database import open_transaction
 from curbline.core.errors import InvalidFieldError, UnauthorizedError
@@ -75,20 +76,18 @@ async def authenticate_driver(credentials: BearerCredentials, session: Session, 
     return claims.driver_id
 
 
-class DriverTransaction(NamedTuple):
-    connection: AsyncConnection
-    account: Account
-
-
-async def open_driver_transaction(
-    credentials: BearerCredentials, request: Request
-) -> AsyncIterator[DriverTransaction]:
-    """Authenticate and lock the driver without an ORM session, for the most frequent requests."""
+async def get_access_claims(credentials: BearerCredentials, request: Request) -> TokenClaims:
+    """Does not check a valid token's auth session: the route must call `execute_driver_statement`."""
     context = await get_context(request)
-    token = get_bearer_token(credentials)
-    async with context.engine.begin() as connection:
-        account = await lock_authenticated_account(connection, token, context.settings.jwt_secret)
-        yield DriverTransaction(connection, account)
+    claims = decode_token(get_bearer_token(credentials), context.settings.jwt_secret)
+    try:
+        validate_claims(claims, "access")
+    except UnauthorizedError:
+        # `account-inactive` takes precedence.
+        async with context.autocommit_engine.connect() as connection:
+            await validate_auth_session(connection, claims)
+        raise
+    return claims
 
 
 async def authenticate_dispatch(
@@ -98,4 +97,4 @@ async def authenticate_dispatch(
 
 
 DriverId = Annotated[str, Depends(authenticate_driver)]
-Transaction = Annotated[DriverTransaction, Depends(open_driver_transaction, scope="function")]
+AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]

@@ -1,61 +1,56 @@
 from datetime import datetime, timedelta
-from typing import NamedTuple
+from typing import Protocol
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import Executable, bindparam, delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from curbline.auth.models import AuthSession
 from curbline.auth.tokens import TokenAudience, TokenClaims, decode_token, validate_claims
 from curbline.core.errors import AccountInactiveError, UnauthorizedError
-from curbline.drivers.models import Driver, DriverStatus
+from curbline.drivers.models import Driver
 from curbline.outbox.notifications import notify_driver
 
 AUTH_SESSION_LIFETIME = timedelta(days=90)
 
 SELECT_ACCOUNT = (
-    select(Driver.id, Driver.status, Driver.state_version, AuthSession.id)
+    select(Driver.status, AuthSession.id.label("auth_session_id"))
     .outerjoin(AuthSession)
     .where(Driver.id == bindparam("driver_id"))
 )
-LOCK_ACCOUNT = SELECT_ACCOUNT.with_for_update(of=Driver, key_share=True)
 
 
-class Account(NamedTuple):
-    driver_id: str
-    status: DriverStatus
-    state_version: int
-    auth_session_id: UUID | None
+class Principal(Protocol):
+    """The identity that a token or a socket claims."""
+
+    @property
+    def driver_id(self) -> str: ...
+
+    @property
+    def auth_session_id(self) -> UUID: ...
 
 
-async def load_authenticated_account(
-    connection: AsyncConnection, statement: Executable, claims: TokenClaims, audience: TokenAudience
-) -> Account:
-    row = (await connection.execute(statement, {"driver_id": claims.driver_id})).one_or_none()
-    account = Account(*row) if row else None
+class AuthSessionRevokedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid-token", "The auth session is revoked")
+
+
+async def validate_auth_session(database: AsyncSession | AsyncConnection, principal: Principal) -> None:
+    account = (await database.execute(SELECT_ACCOUNT, {"driver_id": principal.driver_id})).one_or_none()
     if account is not None and account.status != "active":
         raise AccountInactiveError
-    validate_claims(claims, audience)
-    if account is None or account.auth_session_id != claims.auth_session_id:
-        raise UnauthorizedError("invalid-token", "The token's auth session is revoked")
-    return account
+    if account is None or account.auth_session_id != principal.auth_session_id:
+        raise AuthSessionRevokedError
 
 
 async def authenticate_token(
-    session: AsyncSession, token: str, audience: TokenAudience, jwt_secret: SecretStr
+    database: AsyncSession | AsyncConnection, token: str, audience: TokenAudience, jwt_secret: SecretStr
 ) -> TokenClaims:
     claims = decode_token(token, jwt_secret)
-    await load_authenticated_account(await session.connection(), SELECT_ACCOUNT, claims, audience)
+    await validate_auth_session(database, claims)
+    validate_claims(claims, audience)
     return claims
-
-
-async def lock_authenticated_account(
-    connection: AsyncConnection, access_token: str, jwt_secret: SecretStr
-) -> Account:
-    """Authenticate `access_token` and take its driver's row lock in one round trip."""
-    claims = decode_token(access_token, jwt_secret)
-    return await load_authenticated_account(connection, LOCK_ACCOUNT, claims, "access")
 
 
 async def revoke_auth_session(session: AsyncSession, driver_id: str) -> None:

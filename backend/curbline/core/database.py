@@ -66,14 +66,6 @@ async def open_transaction(session_factory: SessionFactory) -> AsyncIterator[Asy
         await session.commit()
 
 
-@asynccontextmanager
-async def open_autocommit_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
-    """Commit each statement on its own, which saves the round trips of BEGIN and COMMIT."""
-    async with session_factory() as session:
-        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-        yield session
-
-
 async def get_row(session: AsyncSession, model: type[ModelT], row_id: object) -> ModelT:
     row = await session.get(model, row_id)
     if row is None:

@@ -7,17 +7,9 @@ from curbline.auth.models import AuthSession
 from curbline.auth.service import authenticate_token
 from curbline.auth.tokens import decode_token
 from curbline.core.context import AppContext
-from curbline.core.database import get_row, open_autocommit_session
-from curbline.core.errors import AccountInactiveError, UnauthorizedError
-from curbline.drivers.models import Driver
 from curbline.realtime.registry import DriverSocket, SocketRegistry
 
 SELECT_AUTH_SESSION_ID = select(AuthSession.id).where(AuthSession.driver_id == bindparam("driver_id"))
-
-
-class SocketRevokedError(UnauthorizedError):
-    def __init__(self) -> None:
-        super().__init__("invalid-token", "The socket's auth session is revoked")
 
 
 async def authenticate_socket(
@@ -34,8 +26,8 @@ async def authenticate_socket(
     try:
         while registry.find_socket(socket_id) is not socket:
             registry.add_socket(socket)
-            async with open_autocommit_session(context.session_factory) as session:
-                await authenticate_token(session, access_token, "access", jwt_secret)
+            async with context.autocommit_engine.connect() as connection:
+                await authenticate_token(connection, access_token, "access", jwt_secret)
     except BaseException:
         registry.remove_socket(socket_id)
         raise
@@ -44,11 +36,3 @@ async def authenticate_socket(
 
 async def find_auth_session_id(session: AsyncSession, driver_id: str) -> UUID | None:
     return await session.scalar(SELECT_AUTH_SESSION_ID, {"driver_id": driver_id})
-
-
-async def validate_auth_session(session: AsyncSession, socket: DriverSocket) -> None:
-    """A socket lasts as long as its auth session, whatever the expiry of its handshake's token."""
-    if await find_auth_session_id(session, socket.driver_id) == socket.auth_session_id:
-        return
-    driver = await get_row(session, Driver, socket.driver_id)
-    raise SocketRevokedError if driver.status == "active" else AccountInactiveError

@@ -2,31 +2,25 @@ import asyncio
 from time import monotonic
 
 import socketio
-from sqlalchemy import bindparam, update
 
+from curbline.auth.service import AuthSessionRevokedError, validate_auth_session
 from curbline.core.context import AppContext
-from curbline.core.database import open_autocommit_session, open_transaction
+from curbline.core.database import open_transaction
 from curbline.core.errors import InternalServerError, InvalidFieldError, ServiceUnavailableError
 from curbline.core.failures import report_failure
-from curbline.locations.models import TrackingState
+from curbline.locations.tracking import record_app_state
 from curbline.messages.schemas import DriverMessageCreate
 from curbline.messages.service import build_message_response
-from curbline.realtime.authentication import SocketRevokedError, authenticate_socket, validate_auth_session
+from curbline.realtime.authentication import authenticate_socket
 from curbline.realtime.registry import DriverSocket, SocketRegistry
 from curbline.realtime.schemas import Presence, parse_access_token, parse_payload
 from curbline.workflows.messages import send_driver_message
 
-# When the whole fleet reconnects, the rest of the connection pool stays free for HTTP requests.
+# Keeps HTTP requests from waiting for a connection behind thousands of handshakes or messages.
 MAX_CONCURRENT_HANDSHAKES = 5
-MAX_CONCURRENT_EVENTS = 6
+MAX_CONCURRENT_MESSAGES = 6
 # A socket that waits 45 s fails its first ping. Refusing earlier keeps a backlog from expiring them all.
 MAX_HANDSHAKE_WAIT_SECONDS = 30
-
-UPDATE_APP_STATE = (
-    update(TrackingState)
-    .where(TrackingState.driver_id == bindparam("socket_driver_id"))
-    .execution_options(dml_strategy="core_only")
-)
 
 Ack = dict[str, object]
 
@@ -45,9 +39,9 @@ class SocketHandlers:
     def __init__(self, context: AppContext, registry: SocketRegistry) -> None:
         self._context = context
         self._registry = registry
-        # A socket reads no pong while its handler waits, so events must not queue behind handshakes.
+        # A socket reads no pong while its handler waits, so messages must not queue behind handshakes.
         self._handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKES)
-        self._event_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EVENTS)
+        self._message_semaphore = asyncio.Semaphore(MAX_CONCURRENT_MESSAGES)
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
         deadline_seconds = monotonic() + MAX_HANDSHAKE_WAIT_SECONDS
@@ -66,7 +60,7 @@ class SocketHandlers:
     async def handle_message_send(self, socket_id: str, *arguments: object) -> Ack:
         try:
             socket = self._get_socket(socket_id)
-            async with self._event_semaphore, open_transaction(self._context.session_factory) as session:
+            async with self._message_semaphore, open_transaction(self._context.session_factory) as session:
                 await validate_auth_session(session, socket)
                 request = parse_payload(DriverMessageCreate, arguments)
                 message = await send_driver_message(session, socket.driver_id, request, self._context.clock())
@@ -77,19 +71,12 @@ class SocketHandlers:
             return {"error": build_error_body(error)}
 
     async def handle_presence(self, socket_id: str, *arguments: object) -> Ack:
-        """Stores nothing off shift, when the driver has no tracking state."""
+        """The ack tells an app that has just connected whether its state is outdated."""
         try:
             socket = self._get_socket(socket_id)
             app_state = parse_payload(Presence, arguments).app_state
-            async with (
-                self._event_semaphore,
-                open_autocommit_session(self._context.session_factory) as session,
-            ):
-                await validate_auth_session(session, socket)
-                await session.execute(
-                    UPDATE_APP_STATE, {"socket_driver_id": socket.driver_id, "app_state": app_state}
-                )
-            return {}
+            state_version = await record_app_state(self._context.autocommit_engine, socket, app_state)
+            return {"stateVersion": state_version}
         except Exception as error:
             return {"error": build_error_body(error)}
 
@@ -101,5 +88,5 @@ class SocketHandlers:
     def _get_socket(self, socket_id: str) -> DriverSocket:
         socket = self._registry.find_socket(socket_id)
         if socket is None:
-            raise SocketRevokedError
+            raise AuthSessionRevokedError
         return socket

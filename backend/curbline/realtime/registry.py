@@ -4,6 +4,8 @@ from uuid import UUID
 
 @dataclass(slots=True)
 class DriverSocket:
+    """Lasts as long as its auth session, whatever the expiry of its handshake's token."""
+
     id: str
     driver_id: str
     auth_session_id: UUID

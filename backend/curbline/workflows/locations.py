@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.auth.service import Account
-from curbline.core.database import get_row
+from curbline.auth.service import Principal
+from curbline.core.context import AppContext
+from curbline.core.database import get_row, lock_row, open_transaction
 from curbline.drivers.models import Driver
 from curbline.locations.plausibility import find_rejection_code
 from curbline.locations.schemas import Fix, LocationBatchResponse, RejectedFix
@@ -15,24 +16,24 @@ from curbline.trips.offers import publish_offer_change
 
 
 async def correct_distances(
-    connection: AsyncConnection, driver_id: str, offer_ids: Sequence[str], now: datetime
+    session: AsyncSession, driver_id: str, offer_ids: Sequence[str], now: datetime
 ) -> int:
     """Measure the ended offers again, and return the driver's resulting state version."""
-    async with AsyncSession(connection) as session:
-        for offer_id in offer_ids:
-            offer = await get_row(session, Offer, offer_id)
-            previous_distance_m = offer.distance_m
-            await update_offer_distance(session, offer)
-            if offer.distance_m != previous_distance_m:
-                await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
-        await session.flush()
-        return (await get_row(session, Driver, driver_id)).state_version
+    driver = await lock_row(session, Driver, driver_id)
+    for offer_id in offer_ids:
+        offer = await get_row(session, Offer, offer_id)
+        previous_distance_m = offer.distance_m
+        await update_offer_distance(session, offer)
+        if offer.distance_m != previous_distance_m:
+            await publish_offer_change(session, offer, "trip.updated", now, changed_by="driver")
+    await session.refresh(driver)
+    return driver.state_version
 
 
 async def record_location_batch(
-    connection: AsyncConnection, account: Account, fixes: Sequence[Fix], now: datetime
+    context: AppContext, principal: Principal, fixes: Sequence[Fix]
 ) -> LocationBatchResponse:
-    """Requires the driver's row lock. Locks no trip, which would reverse the trip-then-driver order."""
+    now = context.clock()
     plausible_fixes = []
     rejected_fixes = []
     for fix in fixes:
@@ -40,12 +41,14 @@ async def record_location_batch(
             rejected_fixes.append(RejectedFix(id=fix.id, code=code))
         else:
             plausible_fixes.append(fix)
-    result = await store_fixes(connection, account.driver_id, plausible_fixes, now)
+    result = await store_fixes(context.autocommit_engine, principal, plausible_fixes, now)
     rejected_fixes += result.rejected_fixes
 
-    state_version = account.state_version
+    state_version = result.state_version
     if result.ended_offer_ids:
-        state_version = await correct_distances(connection, account.driver_id, result.ended_offer_ids, now)
+        # If this second transaction fails, the app repeats the request, and the correction with it.
+        async with open_transaction(context.session_factory) as session:
+            state_version = await correct_distances(session, principal.driver_id, result.ended_offer_ids, now)
     return LocationBatchResponse(
         accepted_count=len(fixes) - len(rejected_fixes),
         rejected_fixes=rejected_fixes,

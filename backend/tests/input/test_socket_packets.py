@@ -55,4 +55,4 @@ async def test_socket_works_after_malformed_packet(raw_socket, driver, packet):
         EVENT_WITH_ACK_ID + json.dumps(["presence", {"appState": "active"}])
     )
 
-    assert packets == [ACK_PREFIX + "[{}]"]
+    assert packets == [ACK_PREFIX + '[{"stateVersion":0}]']

@@ -1,11 +1,12 @@
 import asyncio
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import select
 
 from curbline.outbox.models import OutboxItem
 from tests.support.actions import cancel_trip, get_dispatch_trip, get_json, get_state, unassign_trip
-from tests.support.locations import build_trip_fixes, record_events, upload_fixes
+from tests.support.locations import build_trip_fixes, post_fixes, record_events, upload_fixes
 
 
 async def get_distance_m(driver, trip):
@@ -60,6 +61,18 @@ async def test_late_fixes_correct_distance(driver, active_trip):
     await record_events(driver, active_trip, arrived=0, on_board=0, completed=200)
 
     await upload_fixes(driver, *build_trip_fixes(active_trip, 110, 200))
+
+    assert await get_distance_m(driver, active_trip) == 2000
+
+
+async def test_repeated_batch_completes_failed_correction(monkeypatch, driver, active_trip):
+    await record_events(driver, active_trip, arrived=0, on_board=0, completed=200)
+    fixes = build_trip_fixes(active_trip, 0, 200)
+    with monkeypatch.context() as patch:
+        patch.setattr("curbline.workflows.locations.correct_distances", AsyncMock(side_effect=OSError))
+        await post_fixes(driver, *fixes)
+
+    await upload_fixes(driver, *fixes)
 
     assert await get_distance_m(driver, active_trip) == 2000
 

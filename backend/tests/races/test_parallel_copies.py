@@ -58,5 +58,5 @@ async def test_presence_copies_on_separate_sockets_all_succeed(
         *(socket.send_event("presence", {"appState": "active"}) for socket in sockets)
     )
 
-    assert acks == [{}] * COPY_COUNT
+    assert acks == [{"stateVersion": 1}] * COPY_COUNT
     assert (await get_dispatch_driver(dispatch_client, driver))["appState"] == "active"

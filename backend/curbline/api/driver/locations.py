@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from curbline.api.dependencies import Now, Transaction
+from curbline.api.dependencies import AccessClaims, Context
 from curbline.locations.schemas import (
     HeartbeatRequest,
     HeartbeatResponse,
@@ -15,14 +15,14 @@ router = APIRouter()
 
 @router.post("/locations")
 async def upload_locations(
-    body: LocationBatchRequest, transaction: Transaction, now: Now
+    body: LocationBatchRequest, claims: AccessClaims, context: Context
 ) -> LocationBatchResponse:
     """An implausible fix is rejected on its own, and the rest of the batch is stored."""
-    return await record_location_batch(transaction.connection, transaction.account, body.fixes, now)
+    return await record_location_batch(context, claims, body.fixes)
 
 
 @router.post("/heartbeat")
-async def send_heartbeat(body: HeartbeatRequest, transaction: Transaction, now: Now) -> HeartbeatResponse:
-    connection, account = transaction
-    await record_heartbeat(connection, account.driver_id, body.status, now)
-    return HeartbeatResponse(state_version=account.state_version, server_time=now)
+async def send_heartbeat(body: HeartbeatRequest, claims: AccessClaims, context: Context) -> HeartbeatResponse:
+    now = context.clock()
+    state_version = await record_heartbeat(context.autocommit_engine, claims, body.status, now)
+    return HeartbeatResponse(state_version=state_version, server_time=now)
