@@ -9,12 +9,11 @@ from curbline.drivers.models import Actor, Driver
 from curbline.drivers.service import lock_active_driver
 from curbline.locations.service import delete_fixes_after_shift
 from curbline.locations.tracking import create_tracking_state, delete_tracking_state
-from curbline.outbox.notifications import notify_driver
 from curbline.shifts.models import Shift
 from curbline.shifts.schemas import ShiftStartRequest
 from curbline.shifts.service import close_shift, get_driver_shift, open_shift
 from curbline.trips.offers import end_offer, expire_if_overdue, find_open_offer
-from curbline.trips.rules import ACTIVE_STATUSES
+from curbline.trips.rules import ACTIVE_STATUSES, TripStatus
 
 
 async def start_shift(
@@ -32,16 +31,15 @@ async def start_shift(
 async def end_shift(
     session: AsyncSession, shift: Shift, ended_at: datetime, now: datetime, *, ended_by: Actor
 ) -> None:
-    """Decline an open offer and close `shift`, unless it has ended. Requires the driver's row lock."""
+    """End an open offer and close `shift`, unless it has ended. Requires the driver's row lock."""
     if shift.ended_at is not None:
         return
     offer = await expire_if_overdue(session, await find_open_offer(session, shift.driver_id), now)
     if offer is not None:
         if offer.status in ACTIVE_STATUSES:
             raise ConflictError("trip-in-progress", f"Trip '{offer.trip_id}' has status '{offer.status}'")
-        await end_offer(session, offer, "declined", now, ended_by="driver", reason="shift_ending")
-        # Dispatch can also end a shift, while the phone still shows the offer.
-        await notify_driver(session, shift.driver_id, "trip:update", offer.id)
+        status: TripStatus = "declined" if ended_by == "driver" else "expired"
+        await end_offer(session, offer, status, now, ended_by=ended_by, reason="shift_ending")
     await close_shift(session, shift, ended_at, now, ended_by=ended_by)
     await delete_tracking_state(session, shift.driver_id)
     await delete_fixes_after_shift(session, shift)

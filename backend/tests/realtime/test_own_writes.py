@@ -14,4 +14,4 @@ async def test_drivers_own_writes_emit_no_trip_update(dispatch_client, driver, o
 async def test_shift_end_by_dispatch_emits_update_of_open_offer(dispatch_client, shift, offer, driver_socket):
     await post_json(dispatch_client, f"/dispatch/shifts/{shift['id']}/end")
 
-    assert (await driver_socket.wait_for_event("trip:update"))["status"] == "declined"
+    assert (await driver_socket.wait_for_event("trip:update"))["status"] == "expired"

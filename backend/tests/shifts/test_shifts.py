@@ -14,7 +14,7 @@ from tests.support.actions import (
 )
 from tests.support.builders import build_shift_start, format_time
 from tests.support.locations import get_dispatch_driver
-from tests.support.requests import post_shift_end
+from tests.support.requests import post_accept, post_shift_end
 
 
 async def list_shifts(driver):
@@ -78,6 +78,12 @@ async def test_dispatch_ends_shift(dispatch_client, driver, shift):
     await post_json(dispatch_client, f"/dispatch/shifts/{shift['id']}/end")
 
     assert (await get_state(driver))["shift"] is None
+
+
+async def test_end_by_dispatch_withdraws_open_offer(dispatch_client, driver, shift, offer):
+    await post_json(dispatch_client, f"/dispatch/shifts/{shift['id']}/end")
+
+    assert parse_error(await post_accept(driver, offer)) == (409, "offer-withdrawn")
 
 
 @pytest.fixture
