@@ -1,4 +1,4 @@
-"""Celery's broker in the development database, so that a laptop needs no Redis."""
+"""Celery's broker in the development database, so that `npm run dev` needs no Redis."""
 
 import psycopg
 from kombu import Connection
