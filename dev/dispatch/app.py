@@ -42,6 +42,6 @@ def create_console_app(context: ConsoleContext | None = None) -> FastAPI:
 
     @app.exception_handler(TransportError)
     async def report_unreachable_api(_request: Request, _error: TransportError) -> JSONResponse:
-        return JSONResponse({"message": "The Curbline API does not answer."}, 502)
+        return JSONResponse({"message": "The Curbline API is unreachable."}, 502)
 
     return app

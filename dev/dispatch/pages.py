@@ -19,7 +19,7 @@ FINISHED_STATUSES = {"completed", "cancelled", "no_show"}
 
 
 def format_time(timestamp: str, time_zone: ZoneInfo | None = None) -> str:
-    return datetime.fromisoformat(timestamp).astimezone(time_zone).strftime("%a %H:%M")
+    return datetime.fromisoformat(timestamp).astimezone(time_zone).strftime("%a %H:%M %Z")
 
 
 templates = Environment(

@@ -50,16 +50,24 @@ async def cancel_trip(driver: SimulatedDriver) -> None:
     await driver.record_event("cancelled", reason="passenger_unwell")
 
 
+async def cancel_unassigned_trip(driver: SimulatedDriver) -> None:
+    await driver.dispatch.post_json(
+        f"/trips/{driver.trip['id']}/cancel", {"reason": "Given to another operator"}
+    )
+
+
 async def hand_back_trip(driver: SimulatedDriver) -> None:
     await driver.post_trip_write("accept")
     await driver.exchange_messages(
         "dispatch", "I have a flat tire.", "Hand it back and we will send another van."
     )
     await driver.record_event("unassigned", reason="vehicle_fault")
+    await cancel_unassigned_trip(driver)
 
 
 async def decline_offer(driver: SimulatedDriver) -> None:
     await driver.post_trip_write("decline", reason="shift_ending")
+    await cancel_unassigned_trip(driver)
 
 
 TRIPS_BY_DAYS_AGO: dict[int, list[tuple[TripKind, TripScenario]]] = {

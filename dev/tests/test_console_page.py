@@ -74,6 +74,12 @@ async def test_released_trip_ends_for_the_driver(console, driver, active_trip, a
     assert (await actions.get_state(driver))["lastEndedTrip"]["status"] == expected_status
 
 
+async def test_ended_offer_shows_its_reason(console, active_trip):
+    await console.post_json("/release-trip/unassign", {"trip_id": active_trip["id"], "reason": MARKUP})
+
+    assert f"({ESCAPED_MARKUP})" in (await console.get("/overview")).text
+
+
 @pytest.mark.parametrize("action", ["deactivate", "erase"])
 async def test_closed_account_is_inactive(console, driver, action):
     await console.post_json(f"/change-account/{action}", {"driver_id": driver.id})

@@ -1,6 +1,6 @@
 import pytest
 
-from dev.seed.database import create_driver_client, seed_database
+from dev.seed.database import SAMPLE_DRIVER_IDS, create_driver_client, seed_database
 
 pytestmark = pytest.mark.usefixtures("sample_data")
 
@@ -18,6 +18,12 @@ async def test_driver_starts_offline_with_scheduled_trips(app):
 
     assert state["shift"] is None
     assert len(state["scheduledTrips"]) == 4
+
+
+async def test_every_unassigned_trip_is_scheduled(dispatch):
+    trips = await dispatch.list_items("/trips", status="unassigned", limit=500)
+
+    assert {trip["scheduledDriverId"] for trip in trips} == SAMPLE_DRIVER_IDS
 
 
 async def test_second_run_adds_no_trip(dispatch, settings):
