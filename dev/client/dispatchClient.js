@@ -31,7 +31,6 @@ export function createDispatchClient({ apiUrl, apiKey }) {
   }
 
   return {
-    http,
     createDriver,
     getDriver: (driverId) => http.get(buildPath('drivers', driverId)),
     deactivateDriver: (driverId) => http.post(buildPath('drivers', driverId, 'deactivate')),
@@ -42,11 +41,9 @@ export function createDispatchClient({ apiUrl, apiKey }) {
 
     createTrip: (fields) => http.post('trips', buildTrip(fields)),
     getTrip: (tripId) => http.get(buildPath('trips', tripId)),
-    updateTrip: (tripId, fields) => http.patch(buildPath('trips', tripId), fields),
     offerTrip: (tripId, fields) =>
       http.post(buildPath('trips', tripId, 'offers'), { id: randomUUID(), ...fields }),
     cancelTrip: (tripId, reason) => http.post(buildPath('trips', tripId, 'cancel'), { reason }),
-    unassignTrip: (tripId, reason) => http.post(buildPath('trips', tripId, 'unassign'), { reason }),
 
     listMessages: (tripId) => listAllItems(buildPath('trips', tripId, 'messages')),
     sendMessage: (tripId, { channel, body }) =>

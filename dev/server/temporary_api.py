@@ -60,7 +60,7 @@ def create_test_app(settings: ApiSettings, additional_origins: list[str]) -> Fas
     )
 
     @app.put("/test/clock", status_code=204, include_in_schema=False)
-    async def set_clock(now: Annotated[Timestamp | None, Body(embed=True)] = None) -> None:
+    async def set_clock(now: Annotated[Timestamp, Body(embed=True)]) -> None:
         clock.frozen_time = now
 
     @app.post("/test/jobs/offer-scheduled-trips", status_code=204, include_in_schema=False)
@@ -81,7 +81,6 @@ def stop_when_input_closes(server: uvicorn.Server) -> None:
 
 def parse_arguments() -> Namespace:
     parser = ArgumentParser(description=__doc__)
-    parser.add_argument("--port", type=int, default=0, help="default: a free port")
     parser.add_argument("--origin", action="append", default=[], help="a browser origin to allow")
     parser.add_argument("--seed", action="store_true", help="add the sample drivers and trips")
     return parser.parse_args()
@@ -89,7 +88,7 @@ def parse_arguments() -> Namespace:
 
 def run_server(arguments: Namespace) -> None:
     with (
-        socket.create_server(("127.0.0.1", arguments.port)) as listener,
+        socket.create_server(("127.0.0.1", 0)) as listener,
         create_temporary_database() as database_url,
         TemporaryDirectory(prefix="curbline-uploads-") as upload_directory,
     ):

@@ -29,10 +29,9 @@ export async function startTestServer({ isSeeded = false, browserOrigins = [] } 
     ...description,
     dispatch: createDispatchClient(description),
 
-    /** Freezes the server's clock at `time` (a Date, epoch ms or ISO text). Null restores the wall clock. */
+    /** Freezes the server's clock at `time` (a Date, epoch ms or ISO text). */
     async setClock(time) {
-      const now = time === null ? null : new Date(time).toISOString();
-      await axios.put(`${description.apiUrl}/test/clock`, { now });
+      await axios.put(`${description.apiUrl}/test/clock`, { now: new Date(time).toISOString() });
     },
 
     /** Runs the worker's job that offers due scheduled trips, once. */
