@@ -36,6 +36,19 @@ test('an offer arrives within 15 s through the state version while the socket is
   expect(await findButton('Accept')).toBeEnabled();
 });
 
+test('an offer made while the socket was down arrives with the reconnect', async () => {
+  const { driver, phone } = await startOnShift();
+  await advanceTime(5 * SECOND_MS);
+  await phone.blockSocket();
+  await offerNewTrip(driver);
+
+  phone.unblockSocket();
+  // The first retry is due by then, and no heartbeat or fix is.
+  await advanceTime(2 * SECOND_MS);
+
+  expect(await findButton('Accept')).toBeEnabled();
+});
+
 test('a message that dispatch sent while the socket was down is fetched after the reconnect', async () => {
   const { phone, trip } = await startOnTrip();
   await pressButton('Messages');

@@ -56,7 +56,11 @@ export function createLifecycle({
         .catch(logUnexpectedError);
   }
 
-  const sendPresence = () => realtime.emitIfConnected('presence', { appState: device.appState.getState() });
+  function sendPresence() {
+    realtime.emitIfConnected('presence', { appState: device.appState.getState() }, (ack) =>
+      ack.error ? serverState.requestRefresh() : serverState.refreshIfOutdated(ack),
+    );
+  }
 
   async function handleAppStateChange(appState) {
     hasLeftForeground = appState === 'background';
@@ -82,11 +86,14 @@ export function createLifecycle({
     else realtime.closeSocket();
   }
 
-  /** Events emitted while no socket was connected are lost, so each connection refetches. */
+  /**
+   * Events emitted while no socket was connected are lost. The presence ack shows whether the state changed,
+   * so a fleet that reconnects after a server restart does not all fetch it.
+   */
   function handleSocketConnect() {
     sendPresence();
     messages.requestRefresh();
-    syncCycle.syncNow();
+    syncCycle.sendNow();
   }
 
   /**

@@ -96,8 +96,8 @@ export function createRealtimeConnection({ apiUrl, createSocket, clock, connecti
       if (socket === null) connectDeadline.setDelay(0);
     },
     closeSocket,
-    emitIfConnected(event, payload) {
-      if (isConnected()) socket.emit(event, payload);
+    emitIfConnected(event, payload, handleAck) {
+      if (isConnected()) socket.emit(event, payload, handleAck);
     },
     emitWithAck,
     expireOverdueAck,

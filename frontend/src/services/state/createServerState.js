@@ -39,7 +39,7 @@ export function createServerState({ storage, clock, sessionClient }) {
     });
   }
 
-  /** Takes a location or heartbeat response, whose version reveals a socket event that was lost. */
+  /** Takes a location, heartbeat or presence response, whose version reveals a lost socket event. */
   async function refreshIfOutdated({ stateVersion }) {
     if (stateVersion > record.getSnapshot().document.stateVersion) await refresher.requestRefresh();
   }

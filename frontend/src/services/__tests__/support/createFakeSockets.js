@@ -5,7 +5,7 @@ import { cloneJson } from './createFakeHttp.js';
 export function createFakeSockets({ authenticateToken, isReachable }) {
   const connections = new Set();
   const receivedEvents = [];
-  const ackInterceptors = [];
+  const ackInterceptorsByEvent = { 'message:send': [], presence: [] };
   let areSocketsEnabled = true;
 
   function storeMessage(account, payload) {
@@ -13,6 +13,11 @@ export function createFakeSockets({ authenticateToken, isReachable }) {
     account.addRecord(account.messages, buildMessage({ ...payload, sender: 'driver', isRelayed }));
     return cloneJson({ message: account.messages.find(({ id }) => id === payload.id) });
   }
+
+  const handlersByEvent = {
+    'message:send': storeMessage,
+    presence: (account) => ({ stateVersion: account.getState().stateVersion }),
+  };
 
   function createSocket(_url, { auth }) {
     let listeners = [];
@@ -35,9 +40,9 @@ export function createFakeSockets({ authenticateToken, isReachable }) {
       },
       emit(event, payload, acknowledge) {
         receivedEvents.push({ event, payload });
-        if (event !== 'message:send') return;
-        const getAck = () => storeMessage(connection.account, payload);
-        const ack = ackInterceptors.length > 0 ? ackInterceptors.shift()(getAck) : getAck();
+        const getAck = () => handlersByEvent[event](connection.account, payload);
+        const intercept = ackInterceptorsByEvent[event].shift();
+        const ack = intercept ? intercept(getAck) : getAck();
         if (ack) acknowledge(ack);
       },
     };
@@ -70,7 +75,8 @@ export function createFakeSockets({ authenticateToken, isReachable }) {
     getSocketPayloads: (event) =>
       receivedEvents.filter((entry) => entry.event === event).map(({ payload }) => payload),
     /** `intercept(getAck)` returns the ack of the next message, or null for none. `getAck` stores it. */
-    interceptNextMessage: (intercept) => ackInterceptors.push(intercept),
+    interceptNextMessage: (intercept) => ackInterceptorsByEvent['message:send'].push(intercept),
+    interceptNextPresence: (intercept) => ackInterceptorsByEvent.presence.push(intercept),
     emitEvent(account, event, payload = null) {
       [...connections]
         .filter((connection) => connection.account === account)

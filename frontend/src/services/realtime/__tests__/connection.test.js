@@ -23,6 +23,27 @@ test('a reconnect fetches an offer that was missed', async () => {
   expect(harness.getState().offer).toMatchObject({ id: 'T-1' });
 });
 
+test('a reconnect does not fetch a state that has not changed', async () => {
+  const harness = await startOnShift();
+  harness.server.disconnectSockets();
+  harness.server.requests.length = 0;
+
+  await harness.advanceTime(FIRST_RETRY_DELAY_MS);
+
+  expect(harness.server.getRequests('GET /me/state')).toEqual([]);
+});
+
+test('a reconnect fetches the state when the presence ack is an error', async () => {
+  const harness = await startOnShift();
+  harness.server.disconnectSockets();
+  await harness.offerTrip();
+  harness.server.interceptNextPresence(() => ({ error: { code: 'service-unavailable' } }));
+
+  await harness.advanceTime(FIRST_RETRY_DELAY_MS);
+
+  expect(harness.getState().offer).toMatchObject({ id: 'T-1' });
+});
+
 test('a handshake with an expired token is repeated with a refreshed one', async () => {
   const harness = await startSignedIn();
   harness.server.expireAccessTokens();
