@@ -23,14 +23,13 @@ function TripMarker({ type, position, zIndex }) {
 }
 
 /**
- * Fills its parent with a map that keeps the vehicle and its `target` in view, or both stops until the
- * vehicle has a position. It takes no gestures, so a drag that starts on it scrolls the screen.
+ * Fills its parent with a map that keeps all of its pins in view. It takes no gestures, so a drag that starts on
+ * it scrolls the screen.
  */
-export default function TripMap({ vehicle, pickup, dropoff, target }) {
+export default function TripMap({ vehicle, pickup, dropoff }) {
   const { dark } = useAppTheme();
   const colorScheme = dark ? 'dark' : 'light';
-  const stops = { pickup, dropoff };
-  const region = getEnclosingRegion(vehicle ? [vehicle, stops[target]] : [pickup, dropoff]);
+  const region = getEnclosingRegion([vehicle, pickup, dropoff].filter(Boolean));
 
   // Android reads userInterfaceStyle only when it creates the map, hence the key.
   return (

@@ -2,11 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { useDeviceViews } from '../../hooks/useDeviceViews.js';
 import { useLastPosition } from '../../hooks/useLastPosition.js';
-import { getTripTarget } from '../../utils/tripRules.js';
 import { Card } from '../ui/index.js';
 import TripRoute from './TripRoute.js';
 
-const MIN_MAP_HEIGHT = 128;
+const MIN_MAP_HEIGHT = 120;
 
 /** The only part of the screen that reads the position, so that a new one renders nothing else. */
 function MapCard({ trip }) {
@@ -15,7 +14,7 @@ function MapCard({ trip }) {
 
   return (
     <Card isPadded={false} style={styles.map}>
-      <TripMap vehicle={position} pickup={trip.pickup} dropoff={trip.dropoff} target={getTripTarget(trip)} />
+      <TripMap vehicle={position} pickup={trip.pickup} dropoff={trip.dropoff} />
     </Card>
   );
 }

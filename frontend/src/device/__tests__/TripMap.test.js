@@ -13,7 +13,7 @@ const DROPOFF = { lat: 43.6, lng: -89.6 };
 async function renderMap({ theme = LIGHT_THEME, ...mapProps } = {}) {
   await render(
     <ThemeProvider theme={theme.paper}>
-      <TripMap vehicle={VEHICLE} pickup={PICKUP} dropoff={DROPOFF} target="pickup" {...mapProps} />
+      <TripMap vehicle={VEHICLE} pickup={PICKUP} dropoff={DROPOFF} {...mapProps} />
     </ThemeProvider>,
   );
   return screen.getByLabelText('Trip map');
@@ -30,8 +30,7 @@ test.each([
 });
 
 test.each([
-  ['the vehicle and the pickup', { target: 'pickup' }, 43.1],
-  ['the vehicle and the drop-off', { target: 'dropoff' }, 43.3],
+  ['the vehicle and both stops', {}, 43.3],
   ['both stops while the vehicle has no position', { vehicle: null }, 43.4],
 ])('centers between %s', async (_, mapProps, expectedLatitude) => {
   const map = await renderMap(mapProps);
@@ -39,8 +38,8 @@ test.each([
   expect(map.props.region.latitude).toBeCloseTo(expectedLatitude);
 });
 
-test('keeps nearby streets in view when the vehicle is at its target', async () => {
-  const map = await renderMap({ vehicle: PICKUP });
+test('keeps nearby streets in view when all pins share one position', async () => {
+  const map = await renderMap({ vehicle: PICKUP, dropoff: PICKUP });
 
   expect(map.props.region).toMatchObject({ latitudeDelta: 0.005, longitudeDelta: 0.005 });
 });
