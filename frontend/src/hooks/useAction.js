@@ -4,9 +4,10 @@ const IDLE_STATE = { isPending: false, isSuccess: false, errorCode: null };
 
 /**
  * Tracks an async `action` for a control. `runAction` never rejects: it resolves to true on success, and to false
- * on failure or while an earlier call is still running, so a double tap runs `action` once.
+ * on failure or while an earlier call is still running, so a double tap runs `action` once. `onError` gets the
+ * code of each failure.
  */
-export function useAction(action) {
+export function useAction(action, { onError } = {}) {
   const isRunningRef = useRef(false);
   const [state, setState] = useState(IDLE_STATE);
 
@@ -21,7 +22,9 @@ export function useAction(action) {
       setState({ ...IDLE_STATE, isSuccess: true });
       return true;
     } catch (error) {
-      setState({ ...IDLE_STATE, errorCode: error.code ?? 'unexpected-error' });
+      const errorCode = error.code ?? 'unexpected-error';
+      setState({ ...IDLE_STATE, errorCode });
+      onError?.(errorCode);
       return false;
     } finally {
       isRunningRef.current = false;

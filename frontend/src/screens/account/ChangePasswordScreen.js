@@ -7,12 +7,15 @@ import Screen from '../../components/Screen.js';
 import { Button, EmptyState, TextField } from '../../components/ui/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
+import { isFieldError, setFieldError } from '../../utils/fieldErrors.js';
 
 export default function ChangePasswordScreen({ navigation }) {
   const { auth } = useServices();
-  const passwordChange = useAction(auth.changePassword);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const passwordChange = useAction(auth.changePassword, {
+    onError: (errorCode) => setFieldError(setError, errorCode),
   });
   const submitForm = handleSubmit((passwords) => passwordChange.runAction(passwords));
 
@@ -31,7 +34,7 @@ export default function ChangePasswordScreen({ navigation }) {
 
   const footer = (
     <>
-      <ErrorBanner errorCode={passwordChange.errorCode} />
+      {!isFieldError(passwordChange.errorCode) && <ErrorBanner errorCode={passwordChange.errorCode} />}
       <Button label="Save password" isLoading={passwordChange.isPending} onPress={submitForm} />
     </>
   );

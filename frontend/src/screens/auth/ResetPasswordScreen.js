@@ -9,6 +9,7 @@ import { ROUTES } from '../../constants/routes.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useServices } from '../../hooks/useServices.js';
+import { isFieldError, setFieldError } from '../../utils/fieldErrors.js';
 
 const CODE_RULES = {
   validate: (code) => /^\s*(\d\s*){6}$/.test(code) || 'Enter the 6 digits from the e-mail.',
@@ -18,12 +19,14 @@ export default function ResetPasswordScreen({ navigation, route }) {
   const { username } = route.params;
   const { auth } = useServices();
   const { isOffline } = useConnectivity();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { code: '', newPassword: '' },
   });
-  const codeRequest = useAction(auth.requestPasswordReset);
-  const passwordReset = useAction(auth.confirmPasswordReset);
 
+  const codeRequest = useAction(auth.requestPasswordReset);
+  const passwordReset = useAction(auth.confirmPasswordReset, {
+    onError: (errorCode) => setFieldError(setError, errorCode),
+  });
   const submitForm = handleSubmit((values) => passwordReset.runAction({ username, ...values }));
 
   function resendCode() {
@@ -51,7 +54,9 @@ export default function ResetPasswordScreen({ navigation, route }) {
   const footer = (
     <AuthSubmitButton
       label="Set password"
-      errorCode={passwordReset.errorCode ?? codeRequest.errorCode}
+      errorCode={
+        isFieldError(passwordReset.errorCode) ? null : (passwordReset.errorCode ?? codeRequest.errorCode)
+      }
       isLoading={passwordReset.isPending}
       onPress={submitForm}
     />

@@ -44,6 +44,37 @@ test('reports a wrong current password', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That is not your current password.');
 });
 
+test('attaches a wrong current password to its field', async () => {
+  const { server } = await openFilledForm();
+  server.refuseNextRequest(PASSWORD_ROUTE, 400, 'incorrect-password');
+
+  await pressButton('Save password');
+
+  expect(screen.getByHintText('That is not your current password.')).toHaveAccessibleName('Current password');
+});
+
+test('reports a second wrong current password', async () => {
+  const { server } = await openFilledForm();
+  server.refuseNextRequest(PASSWORD_ROUTE, 400, 'incorrect-password');
+  await pressButton('Save password');
+  await enterText('Current password', 'another-wrong-password');
+  server.refuseNextRequest(PASSWORD_ROUTE, 400, 'incorrect-password');
+
+  await pressButton('Save password');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('That is not your current password.');
+});
+
+test('saves the password on a second attempt', async () => {
+  const { server } = await openFilledForm();
+  server.refuseNextRequest(PASSWORD_ROUTE, 400, 'incorrect-password');
+  await pressButton('Save password');
+
+  await pressButton('Save password');
+
+  expect(screen.getByText('Password changed')).toBeOnTheScreen();
+});
+
 test('keeps the typed text after Back and Keep editing', async () => {
   await openFilledForm();
   await pressButton('Back');

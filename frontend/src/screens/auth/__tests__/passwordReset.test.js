@@ -81,6 +81,15 @@ test('reports a code that the server refuses', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
 });
 
+test('attaches a refused code to its field', async () => {
+  const { server } = await openCodeStep();
+  server.refuseNextRequest(CONFIRM_ROUTE, 400, 'invalid-code');
+
+  await submitCode('123456', NEW_PASSWORD);
+
+  expect(screen.getByHintText(/wrong or has expired/)).toHaveAccessibleName('6-digit code');
+});
+
 test('returns to Sign-in with the username once the password is set', async () => {
   await openCodeStep();
   await submitCode('123456', NEW_PASSWORD);
