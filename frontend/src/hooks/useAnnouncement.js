@@ -1,9 +1,15 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader say `text` on mount and whenever it changes. */
+/**
+ * Has the screen reader say `text` when the calling screen gains focus, and when `text` changes while it has
+ * focus. Each screen in the stack renders the same notices, so unfocused screens announce nothing.
+ */
 export function useAnnouncement(text) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useFocusEffect(
+    useCallback(() => {
+      AccessibilityInfo.announceForAccessibility(text);
+    }, [text]),
+  );
 }

@@ -1,7 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { SPACING } from '../../theme/index.js';
 import AppText from './AppText.js';
+
+function FieldError({ message }) {
+  useAnnouncement(message);
+
+  return (
+    <AppText role="alert" variant="label" color="error">
+      {message}
+    </AppText>
+  );
+}
 
 /** The label above an input, and below it the react-hook-form `error` or else the `hint`. */
 export default function FormField({ label, hint, error, children }) {
@@ -9,11 +20,7 @@ export default function FormField({ label, hint, error, children }) {
     <View style={styles.field}>
       <AppText variant="bodyStrong">{label}</AppText>
       {children}
-      {error && (
-        <AppText role="alert" aria-live="polite" variant="label" color="error">
-          {error.message}
-        </AppText>
-      )}
+      {error && <FieldError message={error.message} />}
       {hint && !error && (
         <AppText variant="caption" color="onSurfaceVariant">
           {hint}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressButton, runStep } from '../../../__tests__/renderApp.js';
 import { DROPOFF } from '../../../services/__tests__/support/builders.js';
@@ -51,4 +52,13 @@ test('removes a dismissed alert', async () => {
   await pressButton('Dismiss');
 
   expect(screen.queryByText(/Dispatch changed/)).toBeNull();
+});
+
+test('announces an alert once while several screens are open', async () => {
+  const harness = await openActiveTrip(await startOnTrip());
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await runStep(() => harness.server.updateTrip({ notes: 'Ring twice' }));
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Dispatch changed the notes']]);
 });
