@@ -11,11 +11,15 @@ export default function TripTotals({ trip }) {
   return (
     <SplitRow>
       <Card style={styles.total}>
-        <StatTile label="Wait time" value={`${trip.waitMinutes} min`} />
+        <StatTile label="Wait time" value={`${trip.waitMinutes} min`} style={styles.tile} />
       </Card>
       {trip.distanceM !== null && (
         <Card style={styles.total}>
-          <StatTile label="Distance" value={formatDistance(trip.distanceM, distanceUnit)} />
+          <StatTile
+            label="Distance"
+            value={formatDistance(trip.distanceM, distanceUnit)}
+            style={styles.tile}
+          />
         </Card>
       )}
     </SplitRow>
@@ -24,4 +28,6 @@ export default function TripTotals({ trip }) {
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, minWidth: '48%' },
+  // Yoga resolves a tile's default sizes against the whole row, which would wrap and stretch the cards.
+  tile: { flexGrow: 0, minWidth: 0 },
 });
