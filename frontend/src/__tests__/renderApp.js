@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { SAMPLE_PNG_URI } from '../../../dev/fakes/fakeFiles.js';
 import App from '../../App.js';
 import { waitForIdle } from '../services/__tests__/support/createHarness.js';
 
+const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const FAKE_DEVICE_VIEWS = {
   TripMap: () => null,
   KeepAwake: () => null,
@@ -24,8 +25,13 @@ export async function runStep(step) {
   });
 }
 
+export function changeWindow(dimensions) {
+  return act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, ...dimensions } }));
+}
+
 /** Renders the whole app on the services of `harness`, which comes from one of the services' scenarios. */
 export async function renderApp(harness, deviceViews = {}) {
+  await changeWindow(DEFAULT_WINDOW);
   await render(<App services={harness.services} deviceViews={{ ...FAKE_DEVICE_VIEWS, ...deviceViews }} />);
   await runStep(waitForIdle);
   return harness;

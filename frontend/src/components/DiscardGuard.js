@@ -15,7 +15,7 @@ export default function DiscardGuard({ hasUnsavedInput, message = 'What you type
     setBlockedAction(data.action);
   });
 
-  // The question gives way to a trip offer that opens above this screen.
+  // A Modal would cover a trip offer that opens above this screen.
   if (!blockedAction || !isFocused) {
     return null;
   }

@@ -9,7 +9,7 @@ import ScreenBody from './ScreenBody.js';
 import { AppText, IconButton } from './ui/index.js';
 
 /** A pushed screen: back button and title, the app-wide notices, a ScreenBody and a fixed footer. */
-export default function Screen({ title, trailing, footer, ...bodyProps }) {
+export default function Screen({ title, trailing, footer, hasNotices = true, ...bodyProps }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { colors } = useAppTheme();
@@ -35,8 +35,8 @@ export default function Screen({ title, trailing, footer, ...bodyProps }) {
           </View>
           {trailing}
         </View>
-        {status === 'signedIn' && <ScreenNotices />}
-        <ScreenBody {...bodyProps} />
+        {status === 'signedIn' && hasNotices && <ScreenNotices />}
+        <ScreenBody hasEdgeShadows {...bodyProps} />
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -2,9 +2,16 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAction } from '../hooks/useAction.js';
 import { SPACING, useAppTheme } from '../theme/index.js';
+import { ScrollArea } from './ui/index.js';
 
 /** The padded scrolling area of a screen, or a bare container when the content is a list that scrolls itself. */
-export default function ScreenBody({ isScrollable = true, onRefresh, contentStyle, children }) {
+export default function ScreenBody({
+  isScrollable = true,
+  hasEdgeShadows = false,
+  onRefresh,
+  contentStyle,
+  children,
+}) {
   const { colors } = useAppTheme();
   const refresh = useAction(onRefresh);
 
@@ -22,15 +29,17 @@ export default function ScreenBody({ isScrollable = true, onRefresh, contentStyl
     />
   );
 
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      style={styles.body}
-      contentContainerStyle={[styles.content, contentStyle]}
-    >
-      {children}
-    </ScrollView>
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl,
+    contentContainerStyle: [styles.content, contentStyle],
+    children,
+  };
+
+  return hasEdgeShadows ? (
+    <ScrollArea isFullHeight {...scrollProps} />
+  ) : (
+    <ScrollView style={styles.body} {...scrollProps} />
   );
 }
 

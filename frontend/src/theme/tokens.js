@@ -16,6 +16,8 @@ export const LIGHT_COLORS = {
   successContainer: '#E7F4EA',
   warning: '#725000',
   warningContainer: '#FDF3E0',
+  warningFill: '#F6C36B',
+  onWarningFill: '#171C30',
   error: '#A22532',
   onError: '#FFFFFF',
   errorContainer: '#FBE9EB',
@@ -59,6 +61,13 @@ export const TONES = {
   error: { foreground: 'error', background: 'errorContainer' },
 };
 
+/** The solid fills of notices that must be readable while driving. */
+export const PROMINENT_TONES = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  warning: { foreground: 'onWarningFill', background: 'warningFill' },
+  error: { foreground: 'onError', background: 'error' },
+};
+
 /** `gutter` is the screen's side margin, and `gap` separates stacked cards and buttons. */
 export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, gutter: 16, gap: 12 };
 
@@ -94,5 +103,5 @@ export const TEXT_STYLES = {
 /** The font scale limit of text that is already large, or that shares a fixed bar with other controls. */
 export const MAX_DISPLAY_FONT_SCALE = 1.4;
 
-/** The font scale limit of buttons and banners, which do not scroll and must leave room for the content. */
+/** The font scale limit of buttons, banners and captions that must leave room for the main content. */
 export const MAX_CONTROL_FONT_SCALE = 1.6;

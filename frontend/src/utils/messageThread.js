@@ -1,6 +1,6 @@
 const STATE_ORDER = ['failed', 'queued', 'sent', 'delivered'];
 
-/** Returns both lists as one, oldest first. Of two copies of a message, the more advanced state wins. */
+/** Returns both lists as one, oldest first. Of two copies of a message, the later in STATE_ORDER is kept. */
 export function mergeMessages(messages, otherMessages) {
   const messagesById = new Map();
   for (const message of [...messages, ...otherMessages]) {

@@ -16,7 +16,7 @@ export function getTripCard(dispatchPage, tripId) {
   return dispatchPage.getByRole('article', { name: `Trip ${tripId}` });
 }
 
-export function getDriverCard(dispatchPage, driver) {
+function getDriverCard(dispatchPage, driver) {
   return dispatchPage.getByRole('article', { name: /^Driver/ }).filter({ hasText: driver.id });
 }
 

@@ -1,34 +1,19 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen.js';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow.js';
 import { RADIUS, SIZES, SPACING, useAppTheme } from '../../theme/index.js';
 import BrandMark from '../BrandMark.js';
 import { AppText } from '../ui/index.js';
-
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
-
-function useIsKeyboardOpen() {
-  const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
-
-  useEffect(() => {
-    const showSubscription = Keyboard.addListener('keyboardDidShow', () => setIsKeyboardOpen(true));
-    const hideSubscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardOpen(false));
-    return () => {
-      showSubscription.remove();
-      hideSubscription.remove();
-    };
-  }, []);
-
-  return isKeyboardOpen;
-}
 
 /** The logo above the sign-in form. It shrinks to one line when the form needs the height. */
 export default function SignInHeader() {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsKeyboardOpen() || height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const isShortWindow = useIsShortWindow();
+  const isCompact = isKeyboardOpen || isShortWindow;
 
   return (
     <View style={[styles.header, isCompact ? styles.compact : styles.full, { marginTop: insets.top }]}>

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/index.js';
-import ErrorBanner from '../ErrorBanner.js';
-import { Button } from '../ui/index.js';
+import { Banner, Button } from '../ui/index.js';
 
 /** The end of the shift list. Scrolling loads the next page of `query`; the button retries a failed one. */
 export default function NextPageButton({ query }) {
@@ -10,7 +9,7 @@ export default function NextPageButton({ query }) {
 
   return (
     <View style={styles.footer}>
-      {query.isFetchNextPageError && <ErrorBanner errorCode={query.error.code} />}
+      {query.isFetchNextPageError && <Banner title="Could not load older shifts. Try again." />}
       <Button
         variant="tonal"
         label="Show older shifts"

@@ -10,7 +10,7 @@ import { formatShiftDuration, formatShiftHours } from '../../utils/formatShift.j
 import { joinDetails } from '../../utils/tripText.js';
 import { Badge, Card, ListRow, SectionLabel } from '../ui/index.js';
 
-// In a narrower window, or with large text, a badge would squeeze the hours beside it.
+// In a narrower window, or with large text, a badge would make the hours beside it wrap.
 const MIN_BADGE_WINDOW_WIDTH = 380;
 
 /** One shift. Consecutive rows of a month join into one card, and the first carries the month's label. */

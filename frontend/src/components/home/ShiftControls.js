@@ -50,11 +50,8 @@ export default function ShiftControls({ shift, activeTrip, canTakeOverShift }) {
   return (
     <>
       {/* Below the buttons, the error could be outside a small screen. */}
-      <ErrorBanner
-        errorCode={
-          isBlockedByTrip ? 'trip-in-progress' : (shiftChange.errorCode ?? permissionCheck.errorCode)
-        }
-      />
+      {isBlockedByTrip && <ErrorBanner tone="warning" errorCode="trip-in-progress" />}
+      <ErrorBanner errorCode={shiftChange.errorCode ?? permissionCheck.errorCode} />
       {(!shift || canTakeOverShift) && (
         <Button size="large" label="GO ONLINE" onPress={permissionCheck.runAction} {...buttonProps} />
       )}

@@ -8,6 +8,7 @@ import { formatTime } from '../../utils/formatDate.js';
 import { joinDetails } from '../../utils/tripText.js';
 import { AppText, Button } from '../ui/index.js';
 
+const SENDER_LABELS = { driver: 'You', dispatch: 'Dispatch', passenger: 'Passenger' };
 const STATE_LABELS = { queued: 'Queued', sent: 'Sent', delivered: 'Delivered', failed: 'Not sent' };
 
 const VARIANTS = {
@@ -33,7 +34,12 @@ export default function MessageBubble({ message }) {
   return (
     <View style={[styles.message, { alignItems }]}>
       <View style={[styles.bubble, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-        <AppText selectable variant="bodyLarge" color={text}>
+        <AppText
+          selectable
+          aria-label={`${SENDER_LABELS[message.sender]}: ${message.body}`}
+          variant="bodyLarge"
+          color={text}
+        >
           {message.body}
         </AppText>
       </View>

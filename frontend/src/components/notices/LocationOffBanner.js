@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.js';
 import { usePermissions } from '../../hooks/usePermissions.js';
 import { useTracking } from '../../hooks/useTracking.js';
-import { Banner } from '../ui/index.js';
+import Notice from './Notice.js';
 
 /** Warns that an open shift is not tracked, and leads to the screen that fixes it. */
 export default function LocationOffBanner() {
@@ -21,7 +21,7 @@ export default function LocationOffBanner() {
   const openTarget = () => navigation.navigate(targetRouteName, undefined, { pop: true });
 
   return (
-    <Banner
+    <Notice
       icon="map-marker-off"
       title="Location off – dispatch cannot see you"
       onPress={route.name === targetRouteName ? undefined : openTarget}

@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDriverState } from '../../hooks/useDriverState.js';
-import { SPACING } from '../../theme/index.js';
+import { ScrollArea } from '../ui/index.js';
 import LocationOffBanner from './LocationOffBanner.js';
 import SyncBanners from './SyncBanners.js';
 import TripAlerts from './TripAlerts.js';
@@ -12,18 +12,15 @@ export default function ScreenNotices() {
   const { activeTrip } = useDriverState();
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.content}>
-      {/* This empty view puts a gap above the first banner, and takes no space when there is none. */}
-      <View />
+    <ScrollArea alwaysBounceVertical={false} style={styles.notices}>
       <LocationOffBanner />
       <TripAlerts />
       {activeTrip && <UnreadMessageBanners trip={activeTrip} />}
       <SyncBanners />
-    </ScrollView>
+    </ScrollArea>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  notices: { flexShrink: 0, maxHeight: '33%' },
 });

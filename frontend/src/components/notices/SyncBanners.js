@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { formatCount } from '../../utils/formatCount.js';
-import { Banner } from '../ui/index.js';
+import Notice from './Notice.js';
 
 /** The storage, failed-update and offline bars. */
 export default function SyncBanners() {
@@ -16,17 +16,17 @@ export default function SyncBanners() {
   return (
     <>
       {hasStorageError && (
-        <Banner
+        <Notice
           icon="content-save-alert-outline"
           title="This phone cannot save updates"
           message="Free up storage space. If that does not help, call dispatch."
         />
       )}
       {failedCount > 0 && !isUpdatesScreen && (
-        <Banner title={`${formatCount(failedCount, 'update')} could not be sent`} onPress={openUpdates} />
+        <Notice title={`${formatCount(failedCount, 'update')} could not be sent`} onPress={openUpdates} />
       )}
       {isOffline && (
-        <Banner
+        <Notice
           tone="warning"
           icon="cloud-off-outline"
           title={`Offline – ${waitingCount} updates waiting`}

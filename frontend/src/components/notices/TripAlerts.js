@@ -4,7 +4,7 @@ import { useRegion } from '../../hooks/useRegion.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTripAlerts } from '../../hooks/useTripAlerts.js';
 import { formatChangedValues, formatChangeSummary } from '../../utils/tripChangeText.js';
-import { Banner } from '../ui/index.js';
+import Notice from './Notice.js';
 
 const END_TITLES = {
   cancelled: 'Dispatch cancelled your trip',
@@ -19,7 +19,7 @@ function TripAlert({ alert }) {
 
   if (alert.type !== 'changed') {
     return (
-      <Banner
+      <Notice
         isProminent
         title={END_TITLES[alert.type]}
         message={alert.reason}
@@ -30,7 +30,8 @@ function TripAlert({ alert }) {
 
   const isActiveTrip = activeTrip?.offerId === alert.offerId;
   return (
-    <Banner
+    <Notice
+      isProminent
       tone="warning"
       icon="pencil-outline"
       title={formatChangeSummary(alert.changedFields)}

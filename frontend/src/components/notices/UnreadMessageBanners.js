@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.js';
 import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
 import { formatCount } from '../../utils/formatCount.js';
-import { Banner } from '../ui/index.js';
+import Notice from './Notice.js';
 
 // Messages has its own counts, and on Signature the passenger holds the phone.
 const EXCLUDED_ROUTE_NAMES = [ROUTES.MESSAGES, ROUTES.SIGNATURE];
@@ -21,7 +21,7 @@ export default function UnreadMessageBanners({ trip }) {
   return Object.keys(senderNames)
     .filter((channel) => unreadCounts[channel] > 0)
     .map((channel) => (
-      <Banner
+      <Notice
         key={channel}
         isProminent
         tone="primary"

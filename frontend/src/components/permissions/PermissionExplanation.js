@@ -1,21 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow.js';
 import { RADIUS, SPACING, TONES, useAppTheme } from '../../theme/index.js';
 import { AppText, Icon } from '../ui/index.js';
 
-/** An illustration that takes the free height, above a heading, its explanation and any `instructions`. */
+/** A heading, its explanation and any `instructions`, below an illustration when the window has room for one. */
 export default function PermissionExplanation({ icon, tone, title, message, instructions }) {
   const { colors } = useAppTheme();
+  const isShortWindow = useIsShortWindow();
   const { foreground, background } = TONES[tone];
 
   useAnnouncement(title);
 
   return (
     <>
-      <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={64} color={foreground} />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.illustration, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} size={64} color={foreground} />
+        </View>
+      )}
       <AppText role="heading" variant="headline">
         {title}
       </AppText>

@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { useRegion } from '../../hooks/useRegion.js';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/index.js';
 import { formatDay } from '../../utils/formatDate.js';
-import { AppText } from '../ui/index.js';
+import { AppText, ScrollArea } from '../ui/index.js';
 
 /** What the passenger of `trip` confirms by signing. It scrolls when the pad needs the height. */
 export default function SignatureStatement({ trip }) {
@@ -13,16 +11,12 @@ export default function SignatureStatement({ trip }) {
   const day = formatDay(boardedAt ?? trip.scheduledPickupAt, timeZone);
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.statement}>
+    <ScrollArea alwaysBounceVertical={false}>
       <AppText variant="bodyLarge" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
         I, <AppText variant="row">{trip.passengerFirstName}</AppText>, confirm that on{' '}
         <AppText variant="row">{day}</AppText> I was driven to{' '}
         <AppText variant="row">{trip.dropoff.address}</AppText>.
       </AppText>
-    </ScrollView>
+    </ScrollArea>
   );
 }
-
-const styles = StyleSheet.create({
-  statement: { flexGrow: 0 },
-});

@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useNavigationApp } from '../../hooks/useNavigationApp.js';
 import { useRegion } from '../../hooks/useRegion.js';
 import { useServices } from '../../hooks/useServices.js';
-import { SPACING } from '../../theme/index.js';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../theme/index.js';
 import { formatTime } from '../../utils/formatDate.js';
 import { getTripTarget } from '../../utils/tripRules.js';
 import { formatAppointment, joinDetails } from '../../utils/tripText.js';
@@ -16,6 +16,8 @@ import TripBadges from './TripBadges.js';
 import TripNotes from './TripNotes.js';
 
 const MIN_ADDRESS_WIDTH = 190;
+// A longer address uses smaller type and the card's whole width, which keeps Navigate in view.
+const MAX_SHORT_ADDRESS_LENGTH = 60;
 const BADGE_KINDS = { pickup: ['mobility', 'passengers'], dropoff: ['mobility', 'signature'] };
 
 function formatCaption(trip, timeZone) {
@@ -33,7 +35,8 @@ export default function TargetCard({ trip }) {
   const navigationApp = useNavigationApp();
   const target = getTripTarget(trip);
   const { address, lat, lng } = trip[target];
-  const isCompact = trip.status === 'arrived';
+  const isLongAddress = address.length > MAX_SHORT_ADDRESS_LENGTH;
+  const isCompact = trip.status === 'arrived' && !isLongAddress;
 
   const directions = useAction(() =>
     navigationApp
@@ -45,10 +48,15 @@ export default function TargetCard({ trip }) {
     <Card>
       <SplitRow style={styles.row}>
         <View style={[styles.flexible, { flexBasis: isCompact ? MIN_ADDRESS_WIDTH * fontScale : '100%' }]}>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {formatCaption(trip, timeZone)}
           </AppText>
-          <AppText variant={isCompact ? 'button' : 'title'}>{address}</AppText>
+          <AppText
+            variant={isCompact || isLongAddress ? 'button' : 'title'}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {address}
+          </AppText>
         </View>
         <Button
           variant="tonal"

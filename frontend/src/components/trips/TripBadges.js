@@ -18,7 +18,7 @@ const BADGE_BUILDERS = {
       icon: 'account-multiple',
     },
   wait: (trip) => trip.requiresWait && { label: 'Wait time needed', icon: 'timer-sand', tone: 'warning' },
-  signature: (trip) => trip.requiresSignature && { label: 'Signature needed', icon: 'draw', tone: 'warning' },
+  signature: (trip) => trip.requiresSignature && { label: 'Signature', icon: 'draw', tone: 'warning' },
 };
 
 /** The badges among `kinds` that apply to `trip`: its service type and needs, after any `children`. */

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SIGNATURE_LABELS } from '../../constants/tripLabels.js';
-import { SPACING, useAppTheme } from '../../theme/index.js';
+import { SPACING } from '../../theme/index.js';
 import { Button } from '../ui/index.js';
 
 const UNSIGNED_STATUSES = ['unable', 'declined'];
 
-/** The choices that replace a signature. They are disabled once there is one, so a slip cannot erase it. */
+/** The choices that replace a signature. They are disabled once there is one, so a stray tap cannot erase it. */
 export default function UnsignedOptions({ signatureStatus, onSelect }) {
-  const { colors } = useAppTheme();
-
   return (
     <View role="radiogroup" style={styles.row}>
       {UNSIGNED_STATUSES.map((status) => (
@@ -17,12 +15,12 @@ export default function UnsignedOptions({ signatureStatus, onSelect }) {
           key={status}
           role="radio"
           aria-checked={status === signatureStatus}
-          variant="tonal"
+          variant={status === signatureStatus ? 'primary' : 'tonal'}
           size="small"
           label={SIGNATURE_LABELS[status]}
           isDisabled={signatureStatus === 'signed'}
           onPress={() => onSelect(status)}
-          style={[styles.option, status === signatureStatus && { borderColor: colors.primary }]}
+          style={styles.option}
         />
       ))}
     </View>
@@ -31,5 +29,5 @@ export default function UnsignedOptions({ signatureStatus, onSelect }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  option: { flex: 1, paddingHorizontal: SPACING.xs, borderWidth: 2, borderColor: 'transparent' },
+  option: { flex: 1, paddingHorizontal: SPACING.xs },
 });

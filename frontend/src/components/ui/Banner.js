@@ -2,7 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZES, SPACING, TONES, useAppTheme } from '../../theme/index.js';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  PROMINENT_TONES,
+  RADIUS,
+  SIZES,
+  SPACING,
+  TONES,
+  useAppTheme,
+} from '../../theme/index.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
@@ -15,14 +23,10 @@ const TONE_ICONS = {
   error: 'alert-circle-outline',
 };
 
-function invertTone({ foreground, background }) {
-  return { foreground: background, background: foreground };
-}
-
 /**
  * A notice in one of TONES, with either `onPress` or `onDismiss`. Screen readers say `announcement` whenever it
- * changes, so a banner whose title holds a running count passes a constant one. `isProminent` inverts the
- * colors and enlarges the title, for news that a driver must notice from the wheel.
+ * changes, so a banner whose title holds a running count passes a constant one. `isProminent` selects
+ * PROMINENT_TONES and a larger title.
  */
 export default function Banner({
   title,
@@ -35,7 +39,7 @@ export default function Banner({
   onDismiss,
 }) {
   const { colors } = useAppTheme();
-  const { foreground, background } = isProminent ? invertTone(TONES[tone]) : TONES[tone];
+  const { foreground, background } = isProminent ? PROMINENT_TONES[tone] : TONES[tone];
   const textProps = { color: foreground, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
   const bannerStyle = [styles.banner, { backgroundColor: colors[background] }];
 
@@ -43,7 +47,7 @@ export default function Banner({
 
   const content = (
     <>
-      <Icon name={icon} size={20} color={foreground} />
+      <Icon name={icon} size={20} color={foreground} style={message ? styles.topIcon : undefined} />
       <View style={styles.text}>
         <AppText role="alert" variant={isProminent ? 'row' : 'label'} {...textProps}>
           {title}
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.banner,
   },
+  topIcon: { alignSelf: 'flex-start', marginTop: 10 },
   text: { flex: 1, paddingVertical: 10 },
   // The top of a tall banner is the only part that is in view without scrolling.
   dismissButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginRight: -SPACING.gap },

@@ -19,7 +19,10 @@ export default function SegmentedTabs({ tabs, value, onChange, style }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.surface }]}
+            style={[
+              styles.tab,
+              isSelected && { backgroundColor: colors.surface, borderColor: colors.primary },
+            ]}
           >
             <AppText
               variant="bodyStrong"
@@ -42,6 +45,8 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.button - SPACING.xs,
   },
 });

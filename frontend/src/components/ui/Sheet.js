@@ -1,9 +1,10 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING, useAppTheme } from '../../theme/index.js';
+import { MAX_DISPLAY_FONT_SCALE, RADIUS, SPACING, useAppTheme } from '../../theme/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import ScrollArea from './ScrollArea.js';
 
 /**
  * The content of a transparent modal: a scrolling body above a fixed footer. `onClose` adds a close button and
@@ -28,7 +29,11 @@ export default function Sheet({ title, subtitle, trailing, onClose, footer, chil
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="onSurfaceVariant">
+              <AppText
+                variant="caption"
+                color="onSurfaceVariant"
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             ) : null}
@@ -36,9 +41,9 @@ export default function Sheet({ title, subtitle, trailing, onClose, footer, chil
           {trailing}
           {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
         </View>
-        <ScrollView alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.section}>
+        <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.section}>
           {children}
-        </ScrollView>
+        </ScrollArea>
         {footer && <View style={styles.section}>{footer}</View>}
       </View>
     </View>
@@ -56,6 +61,5 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
   heading: { flex: 1 },
-  body: { flexGrow: 0 },
   section: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
 });

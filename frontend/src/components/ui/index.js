@@ -10,6 +10,7 @@ export { default as IconButton } from './IconButton.js';
 export { default as IconTile } from './IconTile.js';
 export { default as ListRow } from './ListRow.js';
 export { default as LoadingState } from './LoadingState.js';
+export { default as ScrollArea } from './ScrollArea.js';
 export { default as SectionLabel } from './SectionLabel.js';
 export { default as SegmentedTabs } from './SegmentedTabs.js';
 export { default as Sheet } from './Sheet.js';

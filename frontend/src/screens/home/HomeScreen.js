@@ -28,8 +28,8 @@ export default function HomeScreen() {
           onDismiss={() => tracking.dismissResumeNotice()}
         />
       )}
-      <ShiftCard />
       {activeTrip && <ActiveTripCard trip={activeTrip} />}
+      <ShiftCard />
       {!activeTrip && hasEndedTripInShift && <EndedTripCard trip={lastEndedTrip} />}
       {hasScheduledTrips && <NextTripCard scheduledTrips={scheduledTrips} isOnShift={Boolean(shift)} />}
       {!activeTrip && !hasScheduledTrips && (

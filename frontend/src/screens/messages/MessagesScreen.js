@@ -8,6 +8,8 @@ import MessageList from '../../components/messages/MessageList.js';
 import Screen from '../../components/Screen.js';
 import { Banner, SegmentedTabs } from '../../components/ui/index.js';
 import { useDriverState } from '../../hooks/useDriverState.js';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen.js';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
 import { SPACING } from '../../theme/index.js';
@@ -33,6 +35,9 @@ export default function MessagesScreen({ navigation, route }) {
   const unreadCounts = useUnreadCounts({ tripId, offerId });
   const visibleUnreadCount = useIsFocused() ? unreadCounts[channel] : 0;
   const [drafts, setDrafts] = useState({});
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // The keyboard leaves no height for the notices and tabs, so the title names the channel.
+  const isCompact = useIsShortWindow() && isKeyboardOpen;
 
   useEffect(() => {
     if (visibleUnreadCount > 0) messages.markRead({ tripId, offerId, channel });
@@ -65,13 +70,20 @@ export default function MessagesScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Messages" footer={footer} isScrollable={false}>
-      <SegmentedTabs
-        tabs={tabs}
-        value={channel}
-        onChange={(value) => navigation.setParams({ channel: value })}
-        style={styles.tabs}
-      />
+    <Screen
+      title={isCompact ? CHANNELS[channel].label : 'Messages'}
+      hasNotices={!isCompact}
+      footer={footer}
+      isScrollable={false}
+    >
+      {!isCompact && (
+        <SegmentedTabs
+          tabs={tabs}
+          value={channel}
+          onChange={(value) => navigation.setParams({ channel: value })}
+          style={styles.tabs}
+        />
+      )}
       <MessageList
         key={draftKey}
         tripId={tripId}

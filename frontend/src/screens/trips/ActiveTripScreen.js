@@ -9,12 +9,14 @@ import TripToolbar from '../../components/trips/TripToolbar.js';
 import WaitCard from '../../components/trips/WaitCard.js';
 import { STATUS_LABELS } from '../../constants/tripLabels.js';
 import { useDeviceViews } from '../../hooks/useDeviceViews.js';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow.js';
 import { useScreenTrip } from '../../hooks/useScreenTrip.js';
 import { getNextStatus } from '../../utils/tripRules.js';
 
 export default function ActiveTripScreen() {
   const trip = useScreenTrip();
   const { KeepAwake } = useDeviceViews();
+  const isShortWindow = useIsShortWindow();
 
   if (!trip) return null;
 
@@ -29,13 +31,14 @@ export default function ActiveTripScreen() {
     >
       <KeepAwake />
       <TripToolbar trip={trip} />
-      <TripOverview trip={trip} />
+      {!isShortWindow && <TripOverview trip={trip} />}
       {/* At the pickup the wait matters more than the address, and a small screen shows only one. */}
       {canWait && isAtPickup && <WaitCard trip={trip} />}
       <TargetCard trip={trip} />
       {canWait && !isAtPickup && <WaitCard trip={trip} />}
       <ContactButtons trip={trip} />
       {isAtPickup && <NoShowButton trip={trip} />}
+      {isShortWindow && <TripOverview trip={trip} />}
     </Screen>
   );
 }

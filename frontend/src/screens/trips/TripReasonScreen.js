@@ -58,7 +58,7 @@ export default function TripReasonScreen({ navigation, route }) {
 
   return (
     <Sheet title={title} footer={footer} onClose={() => navigation.goBack()}>
-      <AppText color="onSurfaceVariant">{message}</AppText>
+      <AppText variant="bodyLarge">{message}</AppText>
       <ReasonPicker control={control} reasons={reasons} />
     </Sheet>
   );

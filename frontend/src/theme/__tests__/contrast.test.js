@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS, TONES } from '../tokens.js';
+import { DARK_COLORS, LIGHT_COLORS, PROMINENT_TONES, TONES } from '../tokens.js';
 
 const MIN_TEXT_CONTRAST_RATIO = 4.5;
 const MIN_CONTROL_CONTRAST_RATIO = 3;
@@ -22,11 +22,10 @@ const SURFACE_COLOR_NAMES = ['background', 'surface', 'primaryContainer'];
 
 const TEXT_PAIRS = [
   ...Object.values(TONES),
+  ...Object.values(PROMINENT_TONES),
   ...TEXT_COLOR_NAMES.flatMap((foreground) =>
     SURFACE_COLOR_NAMES.map((background) => ({ foreground, background })),
   ),
-  { foreground: 'onPrimary', background: 'primary' },
-  { foreground: 'onError', background: 'error' },
   { foreground: 'onBrand', background: 'brand' },
 ];
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
-import { pressButton, pressTab, runStep } from '../../../__tests__/renderApp.js';
+import { changeWindow, pressButton, pressTab, runStep } from '../../../__tests__/renderApp.js';
 import { startOnTrip } from '../../../services/__tests__/support/scenarios.js';
 import { openActiveTrip } from '../../trips/__tests__/tripSteps.js';
 import { openMessages } from './messageSteps.js';
@@ -11,6 +12,24 @@ test('shows an incoming message', async () => {
   await runStep(() => server.sendMessage({ body: 'Use the east door' }));
 
   expect(screen.getByText('Use the east door')).toBeOnTheScreen();
+});
+
+test('names the sender of a message for a screen reader', async () => {
+  const { server } = await openMessages();
+
+  await runStep(() => server.sendMessage({ body: 'Use the east door' }));
+
+  expect(screen.getByText('Use the east door')).toHaveAccessibleName('Dispatch: Use the east door');
+});
+
+test('replaces the tabs with a title while the keyboard is open in a short window', async () => {
+  await openMessages();
+  await changeWindow({ height: 568 });
+
+  await runStep(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300 } }));
+
+  expect(screen.getByRole('heading', { name: 'Dispatch' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 });
 
 test('keeps a passenger message out of the Dispatch tab', async () => {

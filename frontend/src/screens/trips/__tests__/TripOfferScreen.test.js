@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressTab, renderApp, runStep } from '../../../__tests__/renderApp.js';
+import {
+  advanceTime,
+  changeWindow,
+  pressButton,
+  pressTab,
+  renderApp,
+  runStep,
+} from '../../../__tests__/renderApp.js';
 import { buildPosition, DROPOFF, PICKUP } from '../../../services/__tests__/support/builders.js';
 import { startOnShift, startWithOffer } from '../../../services/__tests__/support/scenarios.js';
 import { getServerTrip, selectReason } from './tripSteps.js';
@@ -22,6 +29,17 @@ describe('an open offer', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
+
+  test.each([{ height: 568 }, { fontScale: 2 }])(
+    'moves the time and name to the pickup for %j',
+    async (dimensions) => {
+      await renderApp(await startWithOffer({ scheduledPickupAt: '2027-01-04T15:40:00Z' }));
+
+      await changeWindow(dimensions);
+
+      expect(screen.getByText('Pickup · 9:40 AM · Dorothy')).toBeOnTheScreen();
+    },
+  );
 
   test('shows the distance from the vehicle to the pickup', async () => {
     const harness = await renderApp(await startWithOffer());
