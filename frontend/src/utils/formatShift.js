@@ -11,5 +11,9 @@ export function formatShiftHours({ startedAt, endedAt }, timeZone) {
 
 /** Returns "8 h 38 min" with spaces that do not break, or "On shift" for an open shift. */
 export function formatShiftDuration({ startedAt, endedAt }) {
-  return endedAt ? formatDuration(dayjs(endedAt).diff(startedAt)).replaceAll(' ', '\u00A0') : 'On shift';
+  if (!endedAt) return 'On shift';
+
+  // The times beside the duration omit seconds, so it must omit them too.
+  const durationMs = dayjs(endedAt).diff(dayjs(startedAt).startOf('minute'));
+  return formatDuration(durationMs).replaceAll(' ', '\u00A0');
 }
