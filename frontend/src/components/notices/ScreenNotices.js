@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useDriverState } from '../../hooks/useDriverState.js';
+import { useLatestShiftTrip } from '../../hooks/useLatestShiftTrip.js';
 import { ScrollArea } from '../ui/index.js';
 import LocationOffBanner from './LocationOffBanner.js';
 import SyncBanners from './SyncBanners.js';
@@ -9,13 +9,13 @@ import UnreadMessageBanners from './UnreadMessageBanners.js';
 
 /** The banners of every signed-in screen. They scroll among themselves, so that they never fill the screen. */
 export default function ScreenNotices() {
-  const { activeTrip } = useDriverState();
+  const latestTrip = useLatestShiftTrip();
 
   return (
     <ScrollArea alwaysBounceVertical={false} style={styles.notices}>
       <LocationOffBanner />
       <TripAlerts />
-      {activeTrip && <UnreadMessageBanners trip={activeTrip} />}
+      {latestTrip && <UnreadMessageBanners trip={latestTrip} />}
       <SyncBanners />
     </ScrollArea>
   );

@@ -19,7 +19,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
   const { username } = route.params;
   const { auth } = useServices();
   const { isOffline } = useConnectivity();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, clearErrors, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { code: '', newPassword: '' },
   });
 
@@ -31,6 +31,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
 
   function resendCode() {
     passwordReset.clearError();
+    clearErrors('code');
     codeRequest.runAction({ username });
   }
 

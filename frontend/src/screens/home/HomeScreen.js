@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import ShiftCard from '../../components/home/ShiftCard.js';
 import TabScreen from '../../components/TabScreen.js';
 import ActiveTripCard from '../../components/trips/ActiveTripCard.js';
@@ -7,16 +9,22 @@ import { Banner, Card, EmptyState } from '../../components/ui/index.js';
 import VehicleCard from '../../components/VehicleCard.js';
 import { useDriver } from '../../hooks/useDriver.js';
 import { useDriverState } from '../../hooks/useDriverState.js';
+import { useLatestShiftTrip } from '../../hooks/useLatestShiftTrip.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useTracking } from '../../hooks/useTracking.js';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { sync, tracking } = useServices();
   const { data: driver } = useDriver();
-  const { shift, activeTrip, lastEndedTrip, scheduledTrips } = useDriverState();
+  const { shift, activeTrip, scheduledTrips } = useDriverState();
+  const latestTrip = useLatestShiftTrip();
   const { wasResumed, isLocationOff } = useTracking();
   const hasScheduledTrips = scheduledTrips.length > 0;
-  const hasEndedTripInShift = Boolean(shift) && lastEndedTrip?.shiftId === shift.id;
+
+  useEffect(
+    () => navigation.addListener('blur', () => tracking.dismissResumeNotice()),
+    [navigation, tracking],
+  );
 
   return (
     <TabScreen onRefresh={sync.refresh}>
@@ -30,7 +38,7 @@ export default function HomeScreen() {
       )}
       {activeTrip && <ActiveTripCard trip={activeTrip} />}
       <ShiftCard />
-      {!activeTrip && hasEndedTripInShift && <EndedTripCard trip={lastEndedTrip} />}
+      {!activeTrip && latestTrip && <EndedTripCard trip={latestTrip} />}
       {hasScheduledTrips && <NextTripCard scheduledTrips={scheduledTrips} isOnShift={Boolean(shift)} />}
       {!activeTrip && !hasScheduledTrips && (
         <Card>

@@ -90,6 +90,16 @@ test('attaches a refused code to its field', async () => {
   expect(screen.getByHintText(/wrong or has expired/)).toHaveAccessibleName('6-digit code');
 });
 
+test('removes the refusal when a new code is requested', async () => {
+  const { server } = await openCodeStep();
+  server.refuseNextRequest(CONFIRM_ROUTE, 400, 'invalid-code');
+  await submitCode('123456', NEW_PASSWORD);
+
+  await pressButton('Send a new code');
+
+  expect(screen.queryByText(/wrong or has expired/)).not.toBeOnTheScreen();
+});
+
 test('returns to Sign-in with the username once the password is set', async () => {
   await openCodeStep();
   await submitCode('123456', NEW_PASSWORD);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp, runStep } from '../../../__tests__/renderApp.js';
+import { advanceTime, pressTab, renderApp, runStep } from '../../../__tests__/renderApp.js';
 import { startOnShift, startOnTrip, startSignedIn } from '../../../services/__tests__/support/scenarios.js';
 
 test.each([
@@ -54,4 +54,15 @@ test('says that sharing resumed after a restart', async () => {
   await renderApp(harness);
 
   expect(screen.getByText('Location sharing has resumed.')).toBeOnTheScreen();
+});
+
+test('removes the resume notice once the driver leaves Home', async () => {
+  const harness = await startOnShift();
+  await harness.startApp();
+  await renderApp(harness);
+
+  await pressTab('Account');
+  await pressTab('Home');
+
+  expect(screen.queryByText('Location sharing has resumed.')).not.toBeOnTheScreen();
 });

@@ -50,6 +50,15 @@ describe('the unread banner', () => {
     expect(screen.getByRole('tab', { name: expectedTabName })).toBeSelected();
   });
 
+  test('stays after the trip is completed', async () => {
+    const { server } = await openActiveTrip(await startWithPassengerOnBoard());
+    await runStep(() => server.sendMessage());
+
+    await pressButton('Completed');
+
+    expect(screen.getByText('1 message from dispatch')).toBeOnTheScreen();
+  });
+
   test('is hidden while the passenger signs', async () => {
     const { server } = await openActiveTrip(await startWithPassengerOnBoard({ requiresSignature: true }));
     await runStep(() => server.sendMessage());
