@@ -1,5 +1,7 @@
 import { createFakeNetwork } from '../fakes/fakeNetwork.js';
 
+const CONNECTION_KEY = 'curbline-preview/is-connected';
+
 // The app retries whatever the system reports, so a simulated outage must also fail its traffic.
 function failRequestsWhileDisconnected(network) {
   const sendRequest = XMLHttpRequest.prototype.send;
@@ -38,7 +40,9 @@ function closeSocketsWhileDisconnected(network, apiHost) {
 
 /** Returns a fake network that follows the browser's state, and cuts off `apiUrl` while disconnected. */
 export function createBrowserNetwork(apiUrl) {
-  const network = createFakeNetwork(navigator.onLine);
+  const network = createFakeNetwork(navigator.onLine && sessionStorage.getItem(CONNECTION_KEY) !== 'false');
+  // The state survives a reload, which then simulates a cold start without a network.
+  network.addListener((isConnected) => sessionStorage.setItem(CONNECTION_KEY, isConnected));
   window.addEventListener('online', () => network.setConnected(true));
   window.addEventListener('offline', () => network.setConnected(false));
   failRequestsWhileDisconnected(network);
