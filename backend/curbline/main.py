@@ -1,7 +1,6 @@
 import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -23,11 +22,10 @@ from curbline.core.context import AppContext
 from curbline.core.database import create_database_engine, create_session_factory
 from curbline.core.logs import configure_logging
 from curbline.core.settings import ApiSettings, load_settings
+from curbline.locations.report_writer import ReportWriter
 from curbline.realtime.server import DEFAULT_PING_TIMEOUT_SECONDS, SOCKET_PATH, RealtimeServer
 
-DATABASE_POOL_SIZE = 10
-# A pool of its own, so that a backlog of location batches does not delay offers and trip events.
-AUTOCOMMIT_POOL_SIZE = 5
+DATABASE_POOL_SIZE = 14
 # Below the app's 15 s request timeout, so that an overloaded server answers 503 before the app gives up.
 DATABASE_POOL_TIMEOUT_SECONDS = 10
 # At Python's default of 700, garbage collection takes a quarter of the CPU while a fleet reconnects.
@@ -70,24 +68,23 @@ def create_app(
     settings = settings or load_settings(ApiSettings)
     configure_logging(settings.log_level)
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    create_engine = partial(
-        create_database_engine,
+    engine = create_database_engine(
         settings.database_url,
+        pool_size=DATABASE_POOL_SIZE,
         max_overflow=0,
         pool_timeout=DATABASE_POOL_TIMEOUT_SECONDS,
     )
-    engine = create_engine(pool_size=DATABASE_POOL_SIZE)
-    autocommit_engine = create_engine(pool_size=AUTOCOMMIT_POOL_SIZE, isolation_level="AUTOCOMMIT")
-    context = AppContext(settings, clock, engine, create_session_factory(engine), autocommit_engine)
+    context = AppContext(settings, clock, engine, create_session_factory(engine))
+    report_writer = ReportWriter(settings.database_url, context.session_factory)
     allowed_origins = [settings.public_origin, *additional_origins]
-    realtime_server = RealtimeServer(context, allowed_origins, socket_ping_timeout_seconds)
+    realtime_server = RealtimeServer(context, report_writer, allowed_origins, socket_ping_timeout_seconds)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         async with realtime_server.run_lifespan():
             yield
         await engine.dispose()
-        await autocommit_engine.dispose()
+        await report_writer.close()
 
     app = FastAPI(
         title="Curbline",
@@ -100,6 +97,7 @@ def create_app(
         redirect_slashes=False,
     )
     app.state.context = context
+    app.state.report_writer = report_writer
     register_error_handlers(app)
     app.include_router(driver_router, responses=COMMON_ERRORS)
     app.include_router(dispatch_router, responses=COMMON_ERRORS)

@@ -19,6 +19,7 @@ from curbline.core.context import AppContext
 from curbline.core.database import open_transaction
 from curbline.core.errors import InvalidFieldError, UnauthorizedError
 from curbline.core.pagination import PageQuery
+from curbline.locations.report_writer import ReportWriter
 
 bearer_scheme = HTTPBearer(auto_error=False, scheme_name="DriverToken")
 api_key_scheme = APIKeyHeader(name="X-API-Key", auto_error=False, scheme_name="DispatchKey")
@@ -43,6 +44,11 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield session
 
 
+async def get_report_writer(request: Request) -> ReportWriter:
+    writer: ReportWriter = request.app.state.report_writer
+    return writer
+
+
 async def get_client_ip(request: Request) -> str:
     return request.client.host if request.client else ""
 
@@ -59,6 +65,7 @@ ClientIp = Annotated[str, Depends(get_client_ip)]
 Now = Annotated[datetime, Depends(get_now)]
 # With the default scope the commit would follow the response, and a failed commit would answer 200.
 Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
+Writer = Annotated[ReportWriter, Depends(get_report_writer)]
 Pagination = Annotated[PageQuery, Query()]
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
@@ -77,15 +84,15 @@ async def authenticate_driver(credentials: BearerCredentials, session: Session, 
 
 
 async def get_access_claims(credentials: BearerCredentials, request: Request) -> TokenClaims:
-    """Does not check a valid token's auth session: the route must call `execute_driver_statement`."""
+    """Does not check a valid token's auth session: the route must call `write_report`."""
     context = await get_context(request)
     claims = decode_token(get_bearer_token(credentials), context.settings.jwt_secret)
     try:
         validate_claims(claims, "access")
     except UnauthorizedError:
         # `account-inactive` takes precedence.
-        async with context.autocommit_engine.connect() as connection:
-            await validate_auth_session(connection, claims)
+        async with context.session_factory() as session:
+            await validate_auth_session(session, claims)
         raise
     return claims
 

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.auth.models import AuthSession
 from curbline.auth.tokens import TokenAudience, TokenClaims, decode_token, validate_claims
@@ -36,8 +36,8 @@ class AuthSessionRevokedError(UnauthorizedError):
         super().__init__("invalid-token", "The auth session is revoked")
 
 
-async def validate_auth_session(database: AsyncSession | AsyncConnection, principal: Principal) -> None:
-    account = (await database.execute(SELECT_ACCOUNT, {"driver_id": principal.driver_id})).one_or_none()
+async def validate_auth_session(session: AsyncSession, principal: Principal) -> None:
+    account = (await session.execute(SELECT_ACCOUNT, {"driver_id": principal.driver_id})).one_or_none()
     if account is not None and account.status != "active":
         raise AccountInactiveError
     if account is None or account.auth_session_id != principal.auth_session_id:
@@ -45,10 +45,10 @@ async def validate_auth_session(database: AsyncSession | AsyncConnection, princi
 
 
 async def authenticate_token(
-    database: AsyncSession | AsyncConnection, token: str, audience: TokenAudience, jwt_secret: SecretStr
+    session: AsyncSession, token: str, audience: TokenAudience, jwt_secret: SecretStr
 ) -> TokenClaims:
     claims = decode_token(token, jwt_secret)
-    await validate_auth_session(database, claims)
+    await validate_auth_session(session, claims)
     validate_claims(claims, audience)
     return claims
 

@@ -15,5 +15,3 @@ class AppContext:
     clock: Clock
     engine: AsyncEngine
     session_factory: SessionFactory
-    # Commits each statement on its own, which saves the round trips of BEGIN and COMMIT.
-    autocommit_engine: AsyncEngine

@@ -40,12 +40,18 @@ class Base(DeclarativeBase):
 ModelT = TypeVar("ModelT", bound=Base)
 
 
-def create_database_engine(database_url: str, **pool_options: Any) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, server_settings: Mapping[str, str] | None = None, **engine_options: Any
+) -> AsyncEngine:
     """Create an asyncpg engine whose errors omit bound values, which can be personal data."""
     # asyncpg parses the URL itself, because SQLAlchemy cannot pass it libpq parameters such as sslmode.
-    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
+    connect_args = {
+        "dsn": database_url,
+        "timeout": CONNECT_TIMEOUT_SECONDS,
+        "server_settings": server_settings,
+    }
     return create_async_engine(
-        "postgresql+asyncpg://", connect_args=connect_args, hide_parameters=True, **pool_options
+        "postgresql+asyncpg://", connect_args=connect_args, hide_parameters=True, **engine_options
     )
 
 

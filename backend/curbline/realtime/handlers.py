@@ -1,6 +1,3 @@
-import asyncio
-from time import monotonic
-
 import socketio
 
 from curbline.auth.service import AuthSessionRevokedError, validate_auth_session
@@ -8,19 +5,14 @@ from curbline.core.context import AppContext
 from curbline.core.database import open_transaction
 from curbline.core.errors import InternalServerError, InvalidFieldError, ServiceUnavailableError
 from curbline.core.failures import report_failure
-from curbline.locations.tracking import record_app_state
+from curbline.locations.report_writer import ReportWriter
+from curbline.locations.reports import Report
 from curbline.messages.schemas import DriverMessageCreate
 from curbline.messages.service import build_message_response
 from curbline.realtime.authentication import authenticate_socket
 from curbline.realtime.registry import DriverSocket, SocketRegistry
 from curbline.realtime.schemas import Presence, parse_access_token, parse_payload
 from curbline.workflows.messages import send_driver_message
-
-# Keeps HTTP requests from waiting for a connection behind thousands of handshakes or messages.
-MAX_CONCURRENT_HANDSHAKES = 5
-MAX_CONCURRENT_MESSAGES = 6
-# A socket that waits 45 s fails its first ping. Refusing earlier keeps a backlog from expiring them all.
-MAX_HANDSHAKE_WAIT_SECONDS = 30
 
 Ack = dict[str, object]
 
@@ -36,20 +28,16 @@ def build_error_body(error: Exception) -> dict[str, str]:
 class SocketHandlers:
     """Events from the app. An exception that escapes a handler would leave the app without an answer."""
 
-    def __init__(self, context: AppContext, registry: SocketRegistry) -> None:
+    def __init__(self, context: AppContext, writer: ReportWriter, registry: SocketRegistry) -> None:
         self._context = context
+        self._writer = writer
         self._registry = registry
-        # A socket reads no pong while its handler waits, so messages must not queue behind handshakes.
-        self._handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKES)
-        self._message_semaphore = asyncio.Semaphore(MAX_CONCURRENT_MESSAGES)
 
     async def handle_connect(self, socket_id: str, _environ: object, auth: object) -> None:
-        deadline_seconds = monotonic() + MAX_HANDSHAKE_WAIT_SECONDS
+        jwt_secret = self._context.settings.jwt_secret
         try:
-            async with self._handshake_semaphore:
-                if monotonic() > deadline_seconds:
-                    raise ServiceUnavailableError
-                await authenticate_socket(self._context, self._registry, socket_id, parse_access_token(auth))
+            access_token = parse_access_token(auth)
+            await authenticate_socket(self._writer, self._registry, socket_id, access_token, jwt_secret)
         except Exception as error:
             body = build_error_body(error)
             raise socketio.exceptions.ConnectionRefusedError(body["message"], body) from None
@@ -60,7 +48,7 @@ class SocketHandlers:
     async def handle_message_send(self, socket_id: str, *arguments: object) -> Ack:
         try:
             socket = self._get_socket(socket_id)
-            async with self._message_semaphore, open_transaction(self._context.session_factory) as session:
+            async with open_transaction(self._context.session_factory) as session:
                 await validate_auth_session(session, socket)
                 request = parse_payload(DriverMessageCreate, arguments)
                 message = await send_driver_message(session, socket.driver_id, request, self._context.clock())
@@ -75,8 +63,8 @@ class SocketHandlers:
         try:
             socket = self._get_socket(socket_id)
             app_state = parse_payload(Presence, arguments).app_state
-            state_version = await record_app_state(self._context.autocommit_engine, socket, app_state)
-            return {"stateVersion": state_version}
+            result = await self._writer.write_report(Report(socket, app_state=app_state))
+            return {"stateVersion": result.state_version}
         except Exception as error:
             return {"error": build_error_body(error)}
 

@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 import socketio
 
 from curbline.core.context import AppContext
+from curbline.locations.report_writer import ReportWriter
 from curbline.realtime.emitter import SocketEmitter
 from curbline.realtime.handlers import SocketHandlers
 from curbline.realtime.listener import NotificationListener
@@ -17,7 +18,11 @@ class RealtimeServer:
     """The Socket.IO server of one API process, and the listener that feeds it."""
 
     def __init__(
-        self, context: AppContext, allowed_origins: Sequence[str], ping_timeout_seconds: float
+        self,
+        context: AppContext,
+        writer: ReportWriter,
+        allowed_origins: Sequence[str],
+        ping_timeout_seconds: float,
     ) -> None:
         self._server = socketio.AsyncServer(
             async_mode="asgi",
@@ -29,7 +34,7 @@ class RealtimeServer:
             async_handlers=False,
         )
         registry = SocketRegistry()
-        handlers = SocketHandlers(context, registry)
+        handlers = SocketHandlers(context, writer, registry)
         self._server.on("connect", handlers.handle_connect)
         self._server.on("disconnect", handlers.handle_disconnect)
         self._server.on("message:send", handlers.handle_message_send)

@@ -8,8 +8,9 @@ from curbline.core.context import AppContext
 from curbline.core.database import get_row, lock_row, open_transaction
 from curbline.drivers.models import Driver
 from curbline.locations.plausibility import find_rejection_code
+from curbline.locations.report_writer import ReportWriter
+from curbline.locations.reports import Report
 from curbline.locations.schemas import Fix, LocationBatchResponse, RejectedFix
-from curbline.locations.service import store_fixes
 from curbline.locations.trip_distance import update_offer_distance
 from curbline.trips.models import Offer
 from curbline.trips.offers import publish_offer_change
@@ -31,7 +32,7 @@ async def correct_distances(
 
 
 async def record_location_batch(
-    context: AppContext, principal: Principal, fixes: Sequence[Fix]
+    context: AppContext, writer: ReportWriter, principal: Principal, fixes: Sequence[Fix]
 ) -> LocationBatchResponse:
     now = context.clock()
     plausible_fixes = []
@@ -41,7 +42,7 @@ async def record_location_batch(
             rejected_fixes.append(RejectedFix(id=fix.id, code=code))
         else:
             plausible_fixes.append(fix)
-    result = await store_fixes(context.autocommit_engine, principal, plausible_fixes, now)
+    result = await writer.write_report(Report(principal, plausible_fixes, contact_at=now))
     rejected_fixes += result.rejected_fixes
 
     state_version = result.state_version

@@ -1,8 +1,8 @@
 import pytest
 
 from curbline.auth.tokens import TOKEN_LIFETIME_SECONDS
+from curbline.core import batching
 from curbline.main import create_app
-from curbline.realtime import handlers
 from tests.support.actions import deactivate_driver, parse_error, post_json
 from tests.support.sockets import get_handshake_result, serve_app
 
@@ -65,6 +65,6 @@ async def test_polling_transport_returns_404(anonymous_client):
 
 
 async def test_handshake_past_its_deadline_is_refused_as_unavailable(server_url, driver, monkeypatch):
-    monkeypatch.setattr(handlers, "MAX_HANDSHAKE_WAIT_SECONDS", -1)
+    monkeypatch.setattr(batching, "TIMEOUT_SECONDS", -1)
 
     assert await get_handshake_result(server_url, {"token": driver.access_token}) == "service-unavailable"

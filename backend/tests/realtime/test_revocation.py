@@ -7,11 +7,10 @@ from sqlalchemy import delete, text, update
 
 from curbline.auth import tokens
 from curbline.auth.models import AuthSession
-from curbline.auth.service import authenticate_token
 from curbline.core.database import lock_row, open_transaction
 from curbline.drivers.models import Driver
+from curbline.locations.report_writer import ReportWriter
 from curbline.outbox.notifications import notify_driver
-from curbline.realtime import authentication
 from tests.support.actions import deactivate_driver, post_json
 from tests.support.builders import PASSWORD, create_id
 from tests.support.database_faults import wait_for_blocked_query
@@ -52,12 +51,14 @@ async def test_socket_outlives_its_access_token(driver, active_trip, driver_sock
 async def test_revocation_after_handshake_query_refuses_socket(
     server_url, driver, driver_socket, monkeypatch
 ):
+    write_report = ReportWriter.write_report
+
     async def authenticate_then_revoke(*arguments):
-        await authenticate_token(*arguments)
+        await write_report(*arguments)
         await post_json(driver.client, "/auth/logout")
         await driver_socket.wait_for_event("disconnect")
 
-    monkeypatch.setattr(authentication, "authenticate_token", authenticate_then_revoke)
+    monkeypatch.setattr(ReportWriter, "write_report", authenticate_then_revoke)
 
     assert await get_handshake_result(server_url, {"token": driver.access_token}) == "invalid-token"
 
