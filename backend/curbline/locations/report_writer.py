@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Sequence
 
 from curbline.auth.service import AuthSessionRevokedError, validate_auth_session
@@ -5,6 +6,9 @@ from curbline.core.batching import Batcher
 from curbline.core.database import SessionFactory, create_database_engine, open_transaction
 from curbline.drivers.service import lock_active_driver
 from curbline.locations.reports import Report, ReportResult, store_reports
+
+# Below the app's request timeout. Otherwise each retry would hold one more connection of the routes' pool.
+SKIPPED_REPORT_TIMEOUT_SECONDS = 10
 
 
 class ReportWriter:
@@ -33,7 +37,10 @@ class ReportWriter:
 
     async def _write_skipped_report(self, report: Report) -> ReportResult:
         """Waits for the driver's lock in a transaction of its own, where it delays no other driver."""
-        async with open_transaction(self._session_factory) as session:
+        async with (
+            asyncio.timeout(SKIPPED_REPORT_TIMEOUT_SECONDS),
+            open_transaction(self._session_factory) as session,
+        ):
             await validate_auth_session(session, report.principal)
             await lock_active_driver(session, report.principal.driver_id)
             [result] = await store_reports(session, [report])

@@ -8,13 +8,20 @@ from sqlalchemy import func, select, text
 from curbline.auth.tokens import decode_token
 from curbline.core.database import lock_row, open_transaction
 from curbline.drivers.models import Driver
-from curbline.locations import reports
+from curbline.locations import report_writer, reports
 from curbline.locations.reports import Report, store_reports
 from curbline.locations.schemas import Fix
-from tests.support.actions import get_state, post_json
-from tests.support.database_faults import wait_for_blocked_query
-from tests.support.locations import build_fix, get_dispatch_driver, list_stored_fixes, upload_fixes
+from tests.support.actions import get_state, parse_error, post_json
+from tests.support.database_faults import refuse_connections, wait_for_blocked_query
+from tests.support.locations import (
+    build_fix,
+    get_dispatch_driver,
+    list_stored_fixes,
+    post_fixes,
+    upload_fixes,
+)
 from tests.support.requests import post_shift_end
+from tests.support.sockets import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -107,6 +114,28 @@ async def test_locked_driver_does_not_block_batch(session_factory, build_report,
         results = await store_batch(session_factory, build_report(driver), build_report(other_driver))
 
     assert [result is None for result in results] == [True, False]
+
+
+async def test_wait_for_locked_driver_times_out(monkeypatch, session_factory, driver, shift):
+    monkeypatch.setattr(report_writer, "SKIPPED_REPORT_TIMEOUT_SECONDS", 0.2)
+    async with session_factory() as locking_session, asyncio.timeout(TIMEOUT_SECONDS):
+        await lock_row(locking_session, Driver, driver.id)
+
+        response = await post_fixes(driver, build_fix(shift))
+
+    assert parse_error(response) == (503, "service-unavailable")
+
+
+async def test_retry_after_database_outage_stores_fix(app, database_url, driver, shift):
+    fix = build_fix(shift, seconds=5)
+    await upload_fixes(driver, build_fix(shift))
+    async with refuse_connections(database_url):
+        outage_response = await post_fixes(driver, fix)
+        # The next test shares the routes' pool, whose connections the outage also closed.
+        await app.state.context.engine.dispose()
+
+    assert parse_error(outage_response) == (503, "service-unavailable")
+    assert (await upload_fixes(driver, fix))["acceptedCount"] == 1
 
 
 async def test_shift_end_between_snapshot_and_lock_rejects_later_fix(
