@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from curbline.core.database import open_transaction
@@ -9,12 +9,15 @@ from curbline.locations.models import TrackingState
 from curbline.locations.tracking import build_tracking_status_expression
 from curbline.outbox.service import enqueue_webhook
 
-# A driver's location upload waits for the batch that holds their tracking state.
+# The API's location uploads wait for the tracking states that a batch locks, so a batch is small, and
+# PostgreSQL ends it if the worker freezes.
 BATCH_SIZE = 100
+SET_IDLE_TIMEOUT = text("SET LOCAL idle_in_transaction_session_timeout = '3s'")
 
 
 async def announce_tracking_batch(session: AsyncSession, now: datetime) -> int:
     """Return the number of changes announced."""
+    await session.execute(SET_IDLE_TIMEOUT)
     current_status = build_tracking_status_expression(now)
     statement = (
         select(TrackingState, current_status)

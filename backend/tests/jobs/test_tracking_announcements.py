@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from curbline.core.database import lock_row, open_transaction
-from curbline.jobs.tracking import announce_tracking_changes
+from curbline.jobs.tracking import announce_tracking_batch, announce_tracking_changes
 from curbline.locations.models import TrackingState
 from tests.support.locations import build_fix, send_heartbeat, upload_fixes
 
@@ -78,3 +78,14 @@ async def test_locked_tracking_state_does_not_block_others(
 
     [data] = await receive_webhooks(WEBHOOK_TYPE)
     assert data["driverId"] == other_driver.id
+
+
+async def test_upload_succeeds_while_worker_is_frozen(session_factory, driver, shift, clock):
+    clock.advance_time(minutes=3)
+    async with session_factory() as session:
+        await announce_tracking_batch(session, clock.now)
+
+        result = await upload_fixes(driver, build_fix(shift))
+        await session.invalidate()
+
+    assert result["acceptedCount"] == 1
