@@ -86,6 +86,8 @@ async def send_and_validate_cases(app, dispatch_client, server_url, route, cases
             valid_request = await prepare_valid_request(app, dispatch_client, route)
         if index % BATCH_SIZE < REAL_VALUE_CASE_COUNT:
             insert_real_values(case, valid_request)
+        # A generated Content-Length is malformed HTTP, which uvicorn refuses before the API sees it.
+        case.headers.pop("content-length", None)
         # Schemathesis blocks, and the server runs on this event loop.
         response = await asyncio.to_thread(
             case.call_and_validate, server_url, headers=valid_request.credential, checks=RESPONSE_CHECKS
