@@ -5,6 +5,7 @@ from uuid import UUID
 
 import socketio
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from curbline.core.context import AppContext
 from curbline.core.database import get_row
@@ -55,6 +56,8 @@ class SocketEmitter:
 
     async def _emit_resource(self, sockets: list[DriverSocket], notification: SocketNotification) -> None:
         async with self.context.session_factory() as session:
+            # Saves the round trips of BEGIN and ROLLBACK.
+            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             resource = await self._load_resource(session, notification)
             # The resource can be newer than a revocation whose notification is still queued.
             auth_session_id = await find_auth_session_id(session, notification.driver_id)
@@ -66,7 +69,7 @@ class SocketEmitter:
     async def _load_resource(self, session: AsyncSession, notification: SocketNotification) -> ApiModel:
         if notification.event == "message:new":
             return build_message_response(await get_row(session, Message, UUID(notification.resource_id)))
-        offer = await get_row(session, Offer, notification.resource_id)
+        offer = await session.get_one(Offer, notification.resource_id, options=[joinedload(Offer.events)])
         return build_trip_response(offer, self.context.clock())
 
     async def _emit_event(self, sockets: list[DriverSocket], event: str, payload: object) -> None:

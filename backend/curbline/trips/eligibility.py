@@ -1,8 +1,7 @@
 from sqlalchemy import ColumnElement, and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from curbline.core.database import get_row
-from curbline.core.errors import ConflictError
+from curbline.core.errors import ConflictError, NotFoundError
 from curbline.drivers.models import Driver, Vehicle
 from curbline.trips.models import Trip
 
@@ -17,7 +16,11 @@ def build_suitable_vehicle_filter(trip: Trip) -> ColumnElement[bool]:
 
 
 async def validate_driver_eligibility(session: AsyncSession, trip: Trip, driver_id: str) -> None:
-    driver = await get_row(session, Driver, driver_id)
+    statement = select(Driver, Vehicle, build_suitable_vehicle_filter(trip)).join_from(Driver, Vehicle)
+    row = (await session.execute(statement.where(Driver.id == driver_id))).one_or_none()
+    if row is None:
+        raise NotFoundError("Driver", driver_id)
+    driver, vehicle, is_suitable = row
     if driver.status != "active":
         raise IneligibleDriverError("driver-unavailable", f"Driver '{driver.id}' is deactivated")
     if driver.region_code != trip.region_code:
@@ -25,8 +28,6 @@ async def validate_driver_eligibility(session: AsyncSession, trip: Trip, driver_
             "region-mismatch",
             f"Driver '{driver.id}' has regionCode '{driver.region_code}'; the trip has '{trip.region_code}'",
         )
-    statement = select(Vehicle, build_suitable_vehicle_filter(trip)).where(Vehicle.id == driver.vehicle_id)
-    vehicle, is_suitable = (await session.execute(statement)).one()
     if not is_suitable:
         raise IneligibleDriverError(
             "vehicle-unsuitable",

@@ -43,10 +43,10 @@ def is_same_offer(offer: Offer, trip_id: str, request: OfferCreate) -> bool:
 async def offer_to_nearest_driver(
     session: AsyncSession, trip: Trip, request: OfferCreate, now: datetime
 ) -> Offer:
-    current_offer = await find_current_offer(session, trip.id)
+    excluded_driver_ids = list(await session.scalars(select(Offer.driver_id).where(Offer.trip_id == trip.id)))
+    current_offer = await find_current_offer(session, trip.id) if excluded_driver_ids else None
     if current_offer is None or not is_offer_overdue(current_offer, now):
         validate_trip_unassigned(trip, current_offer)
-    excluded_driver_ids = list(await session.scalars(select(Offer.driver_id).where(Offer.trip_id == trip.id)))
     while distances_m := await find_nearest_distances_m(
         session, trip, now, limit=1, excluded_driver_ids=excluded_driver_ids
     ):
