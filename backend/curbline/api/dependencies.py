@@ -84,7 +84,7 @@ async def authenticate_driver(credentials: BearerCredentials, session: Session, 
 
 
 async def get_access_claims(credentials: BearerCredentials, request: Request) -> TokenClaims:
-    """Does not check a valid token's auth session: the route must call `write_report`."""
+    """The route must check the auth session, with `validate_auth_session` or `write_report`."""
     context = await get_context(request)
     claims = decode_token(get_bearer_token(credentials), context.settings.jwt_secret)
     try:

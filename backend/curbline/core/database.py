@@ -72,6 +72,14 @@ async def open_transaction(session_factory: SessionFactory) -> AsyncIterator[Asy
         await session.commit()
 
 
+@asynccontextmanager
+async def open_read_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """Saves the round trips of BEGIN and COMMIT, for queries that take no lock."""
+    async with session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session
+
+
 async def get_row(session: AsyncSession, model: type[ModelT], row_id: object) -> ModelT:
     row = await session.get(model, row_id)
     if row is None:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from curbline.core.context import AppContext
-from curbline.core.database import get_row
+from curbline.core.database import get_row, open_read_session
 from curbline.core.failures import report_failure
 from curbline.core.schemas import ApiModel
 from curbline.messages.models import Message
@@ -55,9 +55,7 @@ class SocketEmitter:
             await asyncio.sleep(0)
 
     async def _emit_resource(self, sockets: list[DriverSocket], notification: SocketNotification) -> None:
-        async with self.context.session_factory() as session:
-            # Saves the round trips of BEGIN and ROLLBACK.
-            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        async with open_read_session(self.context.session_factory) as session:
             resource = await self._load_resource(session, notification)
             # The resource can be newer than a revocation whose notification is still queued.
             auth_session_id = await find_auth_session_id(session, notification.driver_id)

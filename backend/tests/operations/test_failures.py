@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select, update
 
 from curbline import main
-from curbline.core.database import open_transaction
+from curbline.core.database import open_read_session, open_transaction
 from curbline.drivers.models import Driver
 from tests.support.actions import create_client, get_json, parse_error
 from tests.support.database_faults import refuse_connections, wait_for_blocked_query
@@ -88,3 +88,15 @@ async def test_unhandled_exception_returns_500(app, anonymous_client):
     app.add_api_route("/failure", lambda: 1 / 0)
 
     assert parse_error(await anonymous_client.get("/failure")) == (500, "internal-error")
+
+
+@pytest.mark.usefixtures("single_connection_pool")
+async def test_connection_is_transactional_after_read_session(session_factory, driver):
+    async with open_read_session(session_factory) as session:
+        await session.execute(select(1))
+
+    async with session_factory() as session:
+        await session.execute(update(Driver).values(username="dana"))
+        await session.rollback()
+
+    assert (await get_json(driver.client, "/me"))["username"] == driver.username
